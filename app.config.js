@@ -1,0 +1,42 @@
+const { version } = require('./package.json');
+
+const BRAND_COLOR = '#2563EB';
+
+module.exports = {
+  name: 'Hearthbook',
+  slug: 'hearthbook',
+  scheme: 'hearthbook',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.hearthbook', supportsTablet: false },
+  android: {
+    package: 'app.hearthbook',
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: BRAND_COLOR,
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+    },
+  },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Hearthbook uses the camera to add a photo of your child’s work to a lesson.',
+        photosPermission: 'Hearthbook adds the photos you choose to a lesson as work samples.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
