@@ -1,0 +1,7 @@
+import { getSettings } from '../db/settingsRepository';
+
+export function createSettingsService({ database }) {
+  return {
+    get: () => database.read(getSettings),
+  };
+}
