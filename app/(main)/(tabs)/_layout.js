@@ -1,0 +1,13 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar, TABS } from '../../../src/components/root/TabBar';
+
+export default function TabsLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, title }) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../../../src/components/ui/TabScreen';
+
+export default function LogRoute() {
+  return <TabScreen title="Log" />;
+}

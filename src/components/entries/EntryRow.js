@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { formatExactHours } from '../../domain/hours';
+import { formatCount } from '../../domain/text';
+import { createThemedStyles, SPACING } from '../../theme';
+import { PhotoThumbnail } from '../photos/PhotoImage';
+import { SubjectIcon } from '../subjects/SubjectIcon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const NOTES_PREVIEW_LENGTH = 80;
+
+/** A lesson in a list, which opens Entry Detail. context, such as a name or a date, precedes the notes. */
+export function EntryRow({ entry, context }) {
+  const styles = useStyles();
+  const { subject, photos } = entry;
+  const notesPreview = entry.notes.slice(0, NOTES_PREVIEW_LENGTH).replace(/\s+/g, ' ');
+  const subtitle = [context, notesPreview].filter(Boolean).join(' · ');
+  const labelParts = [
+    subject.name,
+    subtitle,
+    formatCount(entry.hours, 'hour'),
+    photos.length > 0 && formatCount(photos.length, 'photo'),
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => router.navigate(`/entries/${entry.id}`)}
+      style={styles.row}
+      pressedStyle={styles.pressed}
+    >
+      <SubjectIcon subject={subject} />
+      <View style={styles.titles}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {subject.name}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {photos.length > 0 && <PhotoThumbnail photo={photos[0]} size={36} />}
+      <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+        {formatExactHours(entry.hours)} h
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  titles: { flex: 1, gap: 2 },
+}));

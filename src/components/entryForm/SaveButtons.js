@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../theme';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+function getSaveLabel(isEditing, studentCount) {
+  if (isEditing) return 'Save changes';
+  return studentCount > 1 ? `Save for ${studentCount} students` : 'Save lesson';
+}
+
+export function SaveButtons({ isEditing, studentCount, error, isSaving, isDisabled, onSave }) {
+  return (
+    <>
+      {error && <Notice tone="error" title="The lesson wasn’t saved" message={error} />}
+      <Button
+        label={getSaveLabel(isEditing, studentCount)}
+        isLoading={isSaving}
+        disabled={isDisabled}
+        onPress={() => onSave({ addsAnother: false })}
+      />
+      {!isEditing && (
+        <Button
+          label="Save and add another"
+          variant="plain"
+          disabled={isDisabled || isSaving}
+          onPress={() => onSave({ addsAnother: true })}
+          style={styles.secondAction}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondAction: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+});

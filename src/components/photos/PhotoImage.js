@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useDevice } from '../../hooks/useDevice';
+import { createThemedStyles } from '../../theme';
+import { Icon } from '../ui/Icon';
+
+/** Shows the image at a path relative to the documents directory, or a placeholder when it is missing. */
+export function PhotoImage({ path, label = '', contentFit = 'cover', style }) {
+  const styles = useStyles();
+  const { files } = useDevice();
+  const [failedPath, setFailedPath] = useState(null);
+
+  if (failedPath === path) {
+    return (
+      <View accessible role="img" aria-label="Photo missing" style={[styles.placeholder, style]}>
+        <Icon name="image-outline" color="textMuted" />
+      </View>
+    );
+  }
+  // Without a disk cache, deleting a photo leaves no copy behind.
+  return (
+    <Image
+      source={{ uri: files.resolveDocument(path) }}
+      accessibilityLabel={label}
+      accessible={label !== ''}
+      cachePolicy="memory"
+      recyclingKey={path}
+      contentFit={contentFit}
+      onError={() => setFailedPath(path)}
+      style={style}
+    />
+  );
+}
+
+export function PhotoThumbnail({ photo, size, label }) {
+  const styles = useStyles();
+  return (
+    <PhotoImage
+      path={photo.thumbnailUri}
+      label={label}
+      style={[
+        styles.thumbnail,
+        { width: size, height: size, borderRadius: Math.min(12, size / 4) },
+      ]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceMuted,
+  },
+  thumbnail: { borderWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,3 @@
+export function RolloverNotice() {
+  return null;
+}
