@@ -1,0 +1,16 @@
+const which = require('which');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns Playwright's launch options for the Chromium in CHROMIUM_PATH or on PATH. */
+function getChromiumLaunchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
+  }
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
+
+module.exports = { getChromiumLaunchOptions };

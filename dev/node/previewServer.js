@@ -1,0 +1,9 @@
+// Serves the exported preview on the loopback address: node previewServer.js PORT
+const http = require('node:http');
+const path = require('node:path');
+
+const sirv = require('sirv');
+
+const serveFiles = sirv(path.join(__dirname, '../build'), { single: true, dev: true });
+
+http.createServer(serveFiles).listen(Number(process.argv[2]), '127.0.0.1');
