@@ -90,7 +90,6 @@ function EntryForm({ draft }) {
         draft={draft}
         error={errors.hours}
         onChange={(hours) => changeValues({ hours })}
-        onFocus={() => scrollToField('hours')}
         onLayout={trackField('hours')}
       />
       <EntryDateField
@@ -112,7 +111,6 @@ function EntryForm({ draft }) {
       <NotesField
         notes={values.notes}
         onChange={(notes) => changeValues({ notes })}
-        onFocus={() => scrollToField('notes')}
         onLayout={trackField('notes')}
       />
       <PhotoField draft={draft} picker={photoPicker} />

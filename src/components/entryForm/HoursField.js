@@ -23,7 +23,7 @@ function getRoundingHint(text) {
   return isRounded ? `Saves as ${hours} h, the nearest quarter hour.` : null;
 }
 
-export function HoursField({ draft, error, onChange, onFocus, onLayout }) {
+export function HoursField({ draft, error, onChange, onLayout }) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -52,7 +52,6 @@ export function HoursField({ draft, error, onChange, onFocus, onLayout }) {
             maxFontSizeMultiplier={2}
             value={text}
             onChangeText={onChange}
-            onFocus={onFocus}
             style={styles.input}
           />
           <IconButton

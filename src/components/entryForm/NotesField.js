@@ -5,7 +5,7 @@ import { countCharacters, formatNumber } from '../../domain/text';
 import { TextField } from '../ui/TextField';
 
 // The input has no maxLength, which would cut pasted text without a word.
-export function NotesField({ notes, onChange, onFocus, onLayout }) {
+export function NotesField({ notes, onChange, onLayout }) {
   return (
     <View onLayout={onLayout}>
       <TextField
@@ -16,7 +16,6 @@ export function NotesField({ notes, onChange, onFocus, onLayout }) {
         value={notes}
         error={getNotesError(notes)}
         onChangeText={onChange}
-        onFocus={onFocus}
       />
     </View>
   );

@@ -19,7 +19,7 @@ function describeSave({ entryIds, failedPhotoCount }) {
   if (failedPhotoCount > 0) {
     const photos = formatCount(failedPhotoCount, 'photo');
     return [
-      `Lesson saved without ${photos}: this phone is low on storage. Free some space, then edit the lesson.`,
+      `Lesson saved without ${photos}. This phone may be low on storage. Free some space, then edit the lesson.`,
       'error',
     ];
   }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +7,7 @@ import { IconButton } from './IconButton';
 import { goBack } from './navigation';
 import { Row } from './Flex';
 import { Text } from './Text';
+import { useFocusedInputScrolling } from './useFocusedInputScrolling';
 
 const LEADING_BUTTONS = {
   back: { icon: 'chevron-back', label: 'Back' },
@@ -36,6 +38,8 @@ function ScreenHeader({ title, leadingButton = 'back', onBack = goBack, actions 
 export function Screen({ header, footer, scrollRef, contentStyle, children, ...headerProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const defaultScrollRef = useRef(null);
+  const scrollingProps = useFocusedInputScrolling(scrollRef ?? defaultScrollRef);
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, SPACING.md) + SPACING.xs };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -43,7 +47,8 @@ export function Screen({ header, footer, scrollRef, contentStyle, children, ...h
         {header === undefined ? <ScreenHeader {...headerProps} /> : header}
       </View>
       <ScrollView
-        ref={scrollRef}
+        ref={scrollRef ?? defaultScrollRef}
+        {...scrollingProps}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !footer && bottomPadding, contentStyle]}

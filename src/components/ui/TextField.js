@@ -14,18 +14,12 @@ export function TextField({
   style,
   multiline = false,
   InputComponent = TextInput,
-  onFocus,
   ...inputProps
 }) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   return (
     <Field label={label} detail={detail} hint={hint} error={error} style={style}>
@@ -35,7 +29,7 @@ export function TextField({
         returnKeyType={multiline ? 'default' : 'done'}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}
-        onFocus={handleFocus}
+        onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
           fieldStyles.box,
