@@ -1,19 +1,7 @@
-import path from 'node:path';
-
+import { attachPhotos } from '../support/entryForm';
 import { pressButton } from '../support/preview';
 
-const WORK_SAMPLE_DIRECTORY = path.join(__dirname, '../../../dev/sampleData/workSamples');
-
 const openForm = (page) => pressButton(page, 'New lesson');
-
-export async function attachPhotos(page, fileNames) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (
-    await chooserPromise
-  ).setFiles(fileNames.map((name) => path.join(WORK_SAMPLE_DIRECTORY, name)));
-  await page.getByRole('button', { name: `Remove photo ${fileNames.length}` }).waitFor();
-}
 
 async function fillForm(page) {
   await openForm(page);
