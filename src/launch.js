@@ -1,6 +1,5 @@
 import { createDatabase } from './db/database';
 import { toDate } from './domain/dates';
-import { getCurrentPlan } from './domain/entitlement';
 import { logError } from './domain/errors';
 import { createServices } from './services';
 import { createStore } from './store/createStore';
@@ -12,11 +11,10 @@ export async function launchApp(device) {
   const database = await createDatabase(await device.openDatabase());
   const services = createServices({ database, device });
   const now = device.clock.getNow();
-  const settings = await services.settings.get();
 
   const store = createStore(services, {
     session: { isOnboarded: await services.onboarding.isComplete(), today: toDate(now) },
-    entitlement: { plan: getCurrentPlan(settings, now) },
+    entitlement: { plan: await services.plan.getCurrent() },
     ...(await services.drafts.load()),
   });
 

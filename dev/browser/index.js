@@ -1,19 +1,26 @@
 import { TextInput } from 'react-native';
 
+import { createAuthenticationFake } from '../authenticationFake';
 import { datePicker } from './datePicker';
 import { createBrowserFiles } from './files';
 import { createBrowserPrinter } from './printer';
 import { createBrowserSharing } from './sharing';
 
 /** Returns the members of the device that a browser lacks. */
-export function createBrowserStandIns() {
+export function createBrowserStandIns({ securityLevel }) {
   // A text field in a bottom sheet calls this method, which react-native-web has under its old name.
   TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
   const files = createBrowserFiles();
   return {
+    authentication: createAuthenticationFake({
+      securityLevel,
+      isAccepted: (promptMessage) =>
+        window.confirm(`${promptMessage}\n\nOK simulates a successful scan.`),
+    }),
     datePicker,
     files,
     printer: createBrowserPrinter(files),
+    screenPrivacy: { enable: async () => {}, disable: async () => {} },
     sharing: createBrowserSharing(files),
   };
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createAuthenticationFake } from '../authenticationFake';
+import { createBillingFake } from '../billingFake';
 import { openNodeConnection } from './connection';
 import { createNodeFiles } from './files';
 import { createNodeImages } from './images';
@@ -42,10 +44,15 @@ function createStorage() {
 export function createNodeDevice({ rootDirectory, now, databasePath }) {
   const connection = openNodeConnection(databasePath);
   const files = createNodeFiles(rootDirectory);
+  const clock = createClock(now);
+  const openDatabase = async () => connection;
   return {
     appState: createAppState(),
     appVersion: '1.0.0',
-    clock: createClock(now),
+    authentication: createAuthenticationFake({}),
+    backupExclusion: { excludeDirectories: async () => {} },
+    billing: createBillingFake({ clock, openDatabase }),
+    clock,
     createId: randomUUID,
     documentPicker: { pickFile: async () => null },
     files,
@@ -58,7 +65,8 @@ export function createNodeDevice({ rootDirectory, now, databasePath }) {
     },
     images: createNodeImages(files),
     links: { openSettings: async () => {}, openUrl: async () => {} },
-    openDatabase: async () => connection,
+    openDatabase,
+    screenPrivacy: { enable: async () => {}, disable: async () => {} },
     sharing: { shareFile: async () => {} },
     storage: createStorage(),
   };

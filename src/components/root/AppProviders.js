@@ -9,6 +9,7 @@ import { logError } from '../../domain/errors';
 import { useDevice } from '../../hooks/useDevice';
 import { launchApp } from '../../launch';
 import { FONT_ASSETS } from '../../theme/typography';
+import { PlanUpdater } from '../plan/PlanUpdater';
 import { ConfirmProvider } from '../ui/ConfirmProvider';
 import { ICON_FONT_ASSETS } from '../ui/Icon';
 import { OverlayProvider } from '../ui/Overlay';
@@ -59,6 +60,7 @@ export function AppProviders({ children }) {
       <GestureHandlerRootView>
         <StatusBar style="auto" />
         <TodayUpdater />
+        <PlanUpdater />
         <ToastProvider>
           <OverlayProvider>
             <ConfirmProvider>{children}</ConfirmProvider>
