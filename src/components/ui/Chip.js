@@ -16,6 +16,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   isDashed = false,
+  isCompact = false,
   style,
   ...props
 }) {
@@ -54,7 +55,7 @@ export function Chip({
         />
       )}
       <Text
-        variant="bodyMedium"
+        variant={isCompact ? 'label' : 'bodyMedium'}
         color={color}
         accent={outlineAccent}
         numberOfLines={1}
