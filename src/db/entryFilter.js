@@ -1,13 +1,32 @@
-/** Builds a GLOB pattern that matches text anywhere, in either case; LIKE folds ASCII only. */
+import { countCharacters } from '../domain/text';
+
+/** A search treats the characters of each string as equal. */
+const EQUIVALENT_CHARACTERS = [
+  'aàáâãäåā',
+  'cç',
+  'eèéêëē',
+  'iìíîïī',
+  'nñ',
+  'oòóôõöøō',
+  'uùúûüū',
+  'yýÿ',
+  "'‘’",
+  '"“”',
+];
+
+function buildCharacterPattern(character) {
+  if ('*?['.includes(character)) return `[${character}]`;
+  const lowercase = character.toLowerCase();
+  const equivalents = EQUIVALENT_CHARACTERS.find((group) => group.includes(lowercase)) ?? lowercase;
+  const variants = [character, ...equivalents].flatMap((each) => [each, each.toUpperCase()]);
+  // The uppercase of "ß" is two characters, which a character class cannot hold.
+  const members = new Set(variants.filter((variant) => countCharacters(variant) === 1));
+  return members.size > 1 ? `[${[...members].join('')}]` : character;
+}
+
+/** Builds a GLOB pattern that finds text whatever its case and accents; LIKE folds ASCII only. */
 function buildSearchPattern(text) {
-  const characterPatterns = Array.from(text.normalize('NFC'), (character) => {
-    if ('*?['.includes(character)) return `[${character}]`;
-    if ("'’".includes(character)) return "['’]";
-    const cases = [character.toLowerCase(), character.toUpperCase()];
-    const hasTwoCases = cases[0] !== cases[1] && cases.every((each) => each.length === 1);
-    return hasTwoCases ? `[${cases.join('')}]` : character;
-  });
-  return `*${characterPatterns.join('')}*`;
+  return `*${Array.from(text.normalize('NFC'), buildCharacterPattern).join('')}*`;
 }
 
 /**

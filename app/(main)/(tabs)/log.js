@@ -1,5 +1,5 @@
-import { TabScreen } from '../../../src/components/ui/TabScreen';
+import { LogScreen } from '../../../src/components/log/LogScreen';
 
 export default function LogRoute() {
-  return <TabScreen title="Log" />;
+  return <LogScreen />;
 }

@@ -11,11 +11,16 @@ import { Touchable } from '../ui/Touchable';
 
 const NOTES_PREVIEW_LENGTH = 80;
 
+/** Shortens notes to one line, by code point so that no surrogate pair is split. */
+function getNotesPreview(notes) {
+  return Array.from(notes.replace(/\s+/g, ' ')).slice(0, NOTES_PREVIEW_LENGTH).join('');
+}
+
 /** A lesson in a list, which opens Entry Detail. context, such as a name or a date, precedes the notes. */
 export function EntryRow({ entry, context }) {
   const styles = useStyles();
   const { subject, photos } = entry;
-  const notesPreview = entry.notes.slice(0, NOTES_PREVIEW_LENGTH).replace(/\s+/g, ' ');
+  const notesPreview = getNotesPreview(entry.notes);
   const subtitle = [context, notesPreview].filter(Boolean).join(' · ');
   const labelParts = [
     subject.name,

@@ -3,19 +3,30 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useDevice } from '../../hooks/useDevice';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, SPACING } from '../../theme';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
-/** Shows the image at a path relative to the documents directory, or a placeholder when it is missing. */
-export function PhotoImage({ path, label = '', contentFit = 'cover', style }) {
+const MISSING_LABEL = 'Photo missing';
+
+/**
+ * Shows the image at a path relative to the documents directory, or a placeholder when it is
+ * missing. With isLarge, the placeholder also has a caption.
+ */
+export function PhotoImage({ path, label = '', contentFit = 'cover', isLarge = false, style }) {
   const styles = useStyles();
   const { files } = useDevice();
   const [failedPath, setFailedPath] = useState(null);
 
   if (failedPath === path) {
     return (
-      <View accessible role="img" aria-label="Photo missing" style={[styles.placeholder, style]}>
-        <Icon name="image-outline" color="textMuted" />
+      <View accessible role="img" aria-label={MISSING_LABEL} style={[styles.placeholder, style]}>
+        <Icon name="image-outline" size={isLarge ? 32 : 20} color="textMuted" />
+        {isLarge && (
+          <Text variant="label" color="textSecondary" align="center">
+            {MISSING_LABEL}
+          </Text>
+        )}
       </View>
     );
   }
@@ -52,6 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACING.xs,
     backgroundColor: colors.surfaceMuted,
   },
   thumbnail: { borderWidth: 1, borderColor: colors.border },

@@ -1,0 +1,107 @@
+import { formatDate } from '../../domain/dates';
+import { formatCount, formatList } from '../../domain/text';
+import { useToday } from '../../hooks/useToday';
+import { EntryDateField } from '../entryForm/EntryDateField';
+import { FreeLessonsNotice } from '../plan/FreeLessonsNotice';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { DateField } from '../ui/DateField';
+import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
+import { QueryBoundary } from '../ui/QueryBoundary';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { RepeatChecklist } from './RepeatChecklist';
+import { useRepeatForm } from './useRepeatForm';
+
+const SKELETON_HEIGHTS = [220, 220];
+
+function ExclusionNotice({ students, reason }) {
+  if (students.length === 0) return null;
+  const names = formatList(students.map((student) => student.name));
+  const verb = students.length === 1 ? 'is' : 'are';
+  return (
+    <Notice tone="warning" message={`${names} ${verb} ${reason}, so their lessons are left out.`} />
+  );
+}
+
+function ChecklistSection({ form }) {
+  const { entries, archivedStudents, absentStudents } = form.checklist;
+  if (entries.length + archivedStudents.length + absentStudents.length === 0) {
+    const studentPhrase = form.selectedStudent ? ` for ${form.selectedStudent.name}` : '';
+    return (
+      <Card>
+        <EmptyState
+          icon="repeat"
+          title="Nothing to repeat"
+          hint={`No lessons are logged${studentPhrase} on ${formatDate(form.sourceDate)}. Choose another day to copy from.`}
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <ExclusionNotice
+        students={absentStudents}
+        reason={`off on ${formatDate(form.date, 'MMM d')}`}
+      />
+      <ExclusionNotice students={archivedStudents} reason="archived" />
+      {entries.length > 0 && (
+        <Section title="Lessons" detail="Without notes or photos">
+          <RepeatChecklist
+            entries={entries}
+            checkedIds={form.checkedIds}
+            onChange={form.setChecked}
+          />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function SaveButton({ form }) {
+  const entryCount = form.checkedIds.length;
+  return (
+    <>
+      {form.saveError && (
+        <Notice tone="error" title="The lessons weren’t saved" message={form.saveError} />
+      )}
+      <Button
+        label={entryCount > 0 ? `Save ${formatCount(entryCount, 'lesson')}` : 'No lessons checked'}
+        isLoading={form.isSaving}
+        disabled={!form.canSave}
+        onPress={form.save}
+      />
+    </>
+  );
+}
+
+export function RepeatScreen({ initialSourceDate }) {
+  const today = useToday();
+  const form = useRepeatForm(initialSourceDate);
+  const hasEntries = form.checklist?.entries.length > 0;
+  return (
+    <Screen
+      title="Repeat a day"
+      leadingButton="close"
+      footer={hasEntries && <SaveButton form={form} />}
+    >
+      <FreeLessonsNotice />
+      <DateField
+        label="Copy from"
+        date={form.sourceDate}
+        maximumDate={today}
+        onChange={form.setSourceDate}
+      />
+      <EntryDateField
+        label="Copy to"
+        date={form.date}
+        error={form.dateError}
+        onChange={form.changeDate}
+      />
+      <QueryBoundary queries={form.queries} skeletonHeights={SKELETON_HEIGHTS}>
+        {() => <ChecklistSection form={form} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

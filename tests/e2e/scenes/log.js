@@ -1,0 +1,109 @@
+import { pickDate, pressButton } from '../support/preview';
+import { attachPhotos } from './entryForm';
+
+const REPEAT_PATH = '/repeat?sourceDate=2027-01-20';
+
+function openFirstLesson(page, name = /hours?/) {
+  return page.getByRole('group', { name: 'Lessons' }).getByRole('button', { name }).first().click();
+}
+
+async function search(page, text) {
+  await pressButton(page, 'Search');
+  await page.getByLabel('Search notes').fill(text);
+}
+
+/** Logs a lesson with three photos from an empty Log, and opens it. */
+export async function openLessonWithPhotos(page) {
+  await pressButton(page, 'New lesson');
+  await page.getByRole('radio', { name: 'Science' }).click();
+  await page.getByLabel('Hours', { exact: true }).fill('1.5');
+  await page.getByLabel('Notes').fill('Pond water slides. Drew three organisms and labeled them.');
+  await attachPhotos(page, ['science.jpg', 'art.jpg', 'math.jpg']);
+  await pressButton(page, 'Save lesson');
+  await openFirstLesson(page);
+  await page.getByText('Lesson saved').waitFor({ state: 'hidden' });
+}
+
+function hidePhotoFiles(device) {
+  const { files } = device;
+  globalThis.hidePhotoFiles = () => {
+    files.resolveDocument = () => 'data:image/jpeg,';
+  };
+}
+
+function failPageQuery(device) {
+  const { openDatabase } = device;
+  device.openDatabase = async () => {
+    const connection = await openDatabase();
+    const getFirstAsync = connection.getFirstAsync.bind(connection);
+    connection.getFirstAsync = (sql, ...parameters) =>
+      sql.includes('SELECT date FROM entries')
+        ? Promise.reject(new Error('disk I/O error'))
+        : getFirstAsync(sql, ...parameters);
+    return connection;
+  };
+}
+
+export const scenes = [
+  { name: 'log', path: '/log' },
+  { name: 'log-empty', path: '/log', dataset: 'newFamily' },
+  { name: 'log-error', path: '/log', dataset: 'newFamily', configureDevice: failPageQuery },
+  { name: 'log-search', path: '/log', dataset: 'crowded', prepare: (page) => search(page, 'map') },
+  { name: 'log-no-match', path: '/log', prepare: (page) => search(page, 'volcano') },
+  {
+    name: 'log-student-filter',
+    path: '/log',
+    dataset: 'crowded',
+    prepare: (page) => pressButton(page, 'Student, All students'),
+  },
+  { name: 'lesson', path: '/log', dataset: 'newFamily', prepare: openLessonWithPhotos },
+  {
+    name: 'lesson-crowded',
+    path: '/log',
+    dataset: 'crowded',
+    async prepare(page) {
+      await pressButton(page, 'Subject, All subjects');
+      await page.getByRole('radio', { name: 'Comparative World Mythology 1', exact: true }).click();
+      await openFirstLesson(page, /^Comparative/);
+    },
+  },
+  {
+    name: 'lesson-delete',
+    path: '/log',
+    async prepare(page) {
+      await openFirstLesson(page, /1 photo/);
+      await pressButton(page, 'Delete lesson');
+    },
+  },
+  { name: 'lesson-not-found', path: '/entries/unknown', dataset: 'newFamily' },
+  {
+    name: 'photo-viewer',
+    path: '/log',
+    dataset: 'newFamily',
+    async prepare(page) {
+      await openLessonWithPhotos(page);
+      await pressButton(page, 'View photo 2 of 3');
+    },
+  },
+  {
+    name: 'photo-missing',
+    path: '/log',
+    configureDevice: hidePhotoFiles,
+    async prepare(page) {
+      await openFirstLesson(page, /1 photo/);
+      await page.evaluate(() => globalThis.hidePhotoFiles());
+      await pressButton(page, 'View photo 1 of 1');
+    },
+  },
+  { name: 'repeat', path: REPEAT_PATH },
+  {
+    name: 'repeat-crowded',
+    path: REPEAT_PATH,
+    dataset: 'crowded',
+    async prepare(page) {
+      await pressButton(page, 'Other date');
+      await pickDate(page, '2027-01-17');
+    },
+  },
+  { name: 'repeat-empty', path: REPEAT_PATH, dataset: 'newFamily' },
+];
