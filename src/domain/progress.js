@@ -28,13 +28,20 @@ export function countFullDays(totals) {
   return totals.dayCount - totals.shortDayCount;
 }
 
+/** Lists { name, total, required } for each measure that has a target. */
+export function listMeasures(totals, requirement) {
+  return Object.entries({
+    days: countFullDays(totals),
+    hours: totals.hours,
+    coreHours: totals.coreHours,
+    coreHoursAtHome: totals.coreHoursAtHome,
+  })
+    .map(([name, total]) => ({ name, total, required: requirement[name] }))
+    .filter(({ required }) => required !== null);
+}
+
 export function isTargetReached(totals, requirement) {
-  const measures = [
-    { total: countFullDays(totals), required: requirement.days },
-    { total: totals.hours, required: requirement.hours },
-    { total: totals.coreHours, required: requirement.coreHours },
-    { total: totals.coreHoursAtHome, required: requirement.coreHoursAtHome },
-  ].filter(({ required }) => required !== null);
+  const measures = listMeasures(totals, requirement);
   const isMet = ({ total, required }) => total >= required;
   if (measures.length === 0) return false;
   return requirement.isEitherEnough ? measures.some(isMet) : measures.every(isMet);

@@ -1,0 +1,33 @@
+import { formatRelativeDate } from '../../domain/dates';
+import { useToday } from '../../hooks/useToday';
+import { useListEntriesQuery } from '../../store/endpoints/entries';
+import { EntryRow } from '../entries/EntryRow';
+import { ListCard } from '../ui/Card';
+import { QueryBoundary } from '../ui/QueryBoundary';
+import { Section } from '../ui/Section';
+
+const RECENT_ENTRY_COUNT = 6;
+
+export function RecentLessons({ filter, showsStudents }) {
+  const today = useToday();
+  const query = useListEntriesQuery({ filter, order: 'newestFirst', limit: RECENT_ENTRY_COUNT });
+
+  function describeContext({ date, student }) {
+    const dateText = formatRelativeDate(date, today, 'MMM d');
+    return showsStudents ? `${dateText} · ${student.name}` : dateText;
+  }
+
+  return (
+    <Section title="Recent lessons">
+      <QueryBoundary queries={[query]} skeletonHeights={[240]}>
+        {() => (
+          <ListCard>
+            {query.data.map((entry) => (
+              <EntryRow key={entry.id} entry={entry} context={describeContext(entry)} />
+            ))}
+          </ListCard>
+        )}
+      </QueryBoundary>
+    </Section>
+  );
+}

@@ -1,0 +1,108 @@
+import { StyleSheet } from 'react-native';
+
+import { formatTotalHours } from '../../domain/hours';
+import { countFullDays, getProgressRatio } from '../../domain/progress';
+import { LEGAL_DISCLAIMER } from '../../domain/targets';
+import { formatCount, formatNumber } from '../../domain/text';
+import { BarRow } from '../ui/BarRow';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+const CORE_MEASURES = [
+  { name: 'coreHours', title: 'Core hours', accent: 'indigo' },
+  { name: 'coreHoursAtHome', title: 'Core hours at home', accent: 'teal' },
+];
+
+function describeEitherRule({ student, progress: { requirement } }) {
+  if (!student) return 'Days or hours: either one meets a student’s target.';
+  return `${requirement.days} days or ${formatNumber(requirement.hours)} hours: either one meets the target.`;
+}
+
+function describeShortDays({ student, totals, requirement, isReached }) {
+  const minimum = formatCount(requirement.minimumDayHours, 'hour');
+  if (totals.shortDayCount === 0) return `${student.name} has no days under ${minimum}.`;
+  const summary = `${student.name} has ${formatCount(totals.shortDayCount, 'day')} under ${minimum}.`;
+  const fullDayCount = countFullDays(totals);
+  if (isReached || requirement.days === null || fullDayCount >= requirement.days) return summary;
+  return `${summary} Only full days count toward the target: ${fullDayCount} of ${requirement.days}.`;
+}
+
+function DetailLine({ icon, accent, text }) {
+  return (
+    <Row style={styles.line}>
+      <Icon name={icon} accent={accent} />
+      <Text variant="bodyMedium" style={styles.lineText}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function ShortDaysLine({ studentProgress }) {
+  const hasShortDays = studentProgress.totals.shortDayCount > 0;
+  return (
+    <DetailLine
+      icon={hasShortDays ? 'hourglass-outline' : 'checkmark-circle-outline'}
+      accent={hasShortDays ? 'amber' : 'green'}
+      text={describeShortDays(studentProgress)}
+    />
+  );
+}
+
+function CoreHours({ studentProgress: { student, totals, requirement }, showsName }) {
+  return (
+    <Column gap="sm">
+      {showsName && (
+        <Text variant="label" color="textSecondary">
+          {student.name}
+        </Text>
+      )}
+      {CORE_MEASURES.map(({ name, title, accent }) => (
+        <BarRow
+          key={name}
+          title={title}
+          value={`${formatTotalHours(totals[name])} of ${formatNumber(requirement[name])}`}
+          ratio={getProgressRatio(totals[name], requirement[name])}
+          accent={accent}
+        />
+      ))}
+    </Column>
+  );
+}
+
+/** What the state asks beyond two totals. Renders nothing where it asks no more. */
+export function StateDetails({ view }) {
+  const filterStudents = (key) => view.studentProgresses.filter((each) => each.requirement[key]);
+  const isEitherEnough = filterStudents('isEitherEnough').length > 0;
+  const progressesWithMinimum = filterStudents('minimumDayHours');
+  const progressesWithCore = filterStudents('coreHours');
+  if (!isEitherEnough && progressesWithMinimum.length === 0 && progressesWithCore.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={`In ${view.stateRule.name}`}>
+      <Card>
+        {isEitherEnough && (
+          <DetailLine icon="swap-horizontal" accent="blue" text={describeEitherRule(view)} />
+        )}
+        {progressesWithMinimum.map((each) => (
+          <ShortDaysLine key={each.student.id} studentProgress={each} />
+        ))}
+        {progressesWithCore.map((each) => (
+          <CoreHours key={each.student.id} studentProgress={each} showsName={!view.student} />
+        ))}
+        <Text variant="caption" color="textSecondary">
+          {LEGAL_DISCLAIMER}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  lineText: { flex: 1 },
+});
