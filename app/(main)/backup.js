@@ -1,0 +1,5 @@
+import { BackupScreen } from '../../src/components/backup/BackupScreen';
+
+export default function BackupRoute() {
+  return <BackupScreen />;
+}

@@ -1,0 +1,38 @@
+import { format } from 'date-fns/format';
+
+import { formatFileSize } from '../../domain/backups';
+import { formatDate, toDate } from '../../domain/dates';
+import { formatList } from '../../domain/text';
+import { Notice } from '../ui/Notice';
+import { BackupTile } from './BackupTile';
+import { RecordCounts } from './RecordCounts';
+
+/** currentCounts is null on a phone without records. */
+export function RestorePreview({ backup, currentCounts }) {
+  const { createdAt, byteCount, recordCounts, studentNames } = backup;
+  return (
+    <>
+      <BackupTile
+        accent="teal"
+        icon="shield-checkmark"
+        label="Backup from"
+        value={formatDate(toDate(createdAt))}
+        detail={`Records of ${formatList(studentNames)}, as they were at ${format(createdAt, 'h:mm a')}. The file (${formatFileSize(byteCount)}) is complete.`}
+      />
+      <RecordCounts
+        title="In this backup"
+        recordCounts={recordCounts}
+        currentCounts={currentCounts}
+      />
+      {currentCounts ? (
+        <Notice
+          tone="warning"
+          title="This replaces everything on this phone"
+          message="Anything that isn’t in the backup is deleted, including an unsaved or timed lesson. Your purchase and app lock stay."
+        />
+      ) : (
+        <Notice message="This phone has no records yet, so nothing is replaced." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { countDaysBetween, formatDate, toDate } from './dates';
+import { formatCount } from './text';
+
+const REMINDER_DAY_COUNT = 30;
+const MAX_RELATIVE_DAY_COUNT = 60;
+
+export const MEGABYTE = 1000 ** 2;
+export const GIGABYTE = 1000 ** 3;
+
+/**
+ * True when a lesson has had no backup for REMINDER_DAY_COUNT days, and the reminder was not
+ * dismissed within as many. unprotectedSince and dismissedAt are timestamps or null.
+ */
+export function isBackupReminderDue({ unprotectedSince, dismissedAt }, today) {
+  const hasElapsed = (timestamp) =>
+    countDaysBetween(toDate(timestamp), today) >= REMINDER_DAY_COUNT;
+  if (unprotectedSince === null || !hasElapsed(unprotectedSince)) return false;
+  return dismissedAt === null || hasElapsed(dismissedAt);
+}
+
+/** Gives "Never", "Today", "Yesterday", "6 days ago" or, for an old backup, its date. */
+export function formatBackupAge(lastBackupAt, today) {
+  if (lastBackupAt === null) return 'Never';
+  const date = toDate(lastBackupAt);
+  const dayCount = countDaysBetween(date, today);
+  if (dayCount <= 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  return dayCount <= MAX_RELATIVE_DAY_COUNT
+    ? `${formatCount(dayCount, 'day')} ago`
+    : formatDate(date);
+}
+
+/** Gives "40 KB", "12 MB" or "1.5 GB", rounded up, in the decimal units that phones show. */
+export function formatFileSize(byteCount) {
+  if (byteCount >= GIGABYTE) return `${Math.ceil((byteCount * 10) / GIGABYTE) / 10} GB`;
+  if (byteCount >= MEGABYTE) return `${Math.ceil(byteCount / MEGABYTE)} MB`;
+  return `${Math.ceil(byteCount / 1000)} KB`;
+}
