@@ -1,5 +1,5 @@
-import { Screen } from '../src/components/ui/Screen';
+import { OnboardingScreen } from '../src/components/onboarding/OnboardingScreen';
 
 export default function OnboardingRoute() {
-  return <Screen header={null} />;
+  return <OnboardingScreen />;
 }

@@ -1,5 +1,5 @@
 import stateRules from '../config/stateRules.json';
-import { formatNumber } from './text';
+import { formatCount, formatNumber } from './text';
 
 export const CUSTOM_STATE_CODE = 'CUSTOM';
 export const LEGAL_DISCLAIMER =
@@ -9,8 +9,18 @@ const MAX_TARGET_DAYS = 366;
 const MAX_TARGET_HOURS = 4000;
 const NO_STATE_NUMBERS = { days: null, hours: null, minimumDayHours: null };
 
+export function listStateRules() {
+  return stateRules;
+}
+
 export function findStateRule(stateCode) {
   return stateRules.find((rule) => rule.code === stateCode) ?? null;
+}
+
+/** Keeps the target's copied rule, unless the state differs or usesLatestRule is true. */
+export function chooseStateRule(target, { stateCode, usesLatestRule }) {
+  const keepsCopy = stateCode === target.stateCode && !usesLatestRule;
+  return keepsCopy ? target.stateRule : findStateRule(stateCode);
 }
 
 /** Parses "900", "1,000" or "962.5". Blank gives null; any other text gives NaN. */
@@ -35,6 +45,12 @@ export function parseTargetNumbers(input) {
       : `Enter hours from 1 to ${formatNumber(MAX_TARGET_HOURS)}, or leave it blank.`,
   };
   return { days, hours, errors };
+}
+
+/** Like parseTargetNumbers, for a preview while the parent types: an invalid field gives null. */
+export function parseValidTargetNumbers(input) {
+  const { days, hours, errors } = parseTargetNumbers(input);
+  return { days: errors.days ? null : days, hours: errors.hours ? null : hours };
 }
 
 export function getStateCodeError(stateCode) {
@@ -76,6 +92,19 @@ export function getStateNumbers(stateRule, grade) {
   return band ?? NO_STATE_NUMBERS;
 }
 
+export function hasGradeBands(stateRule) {
+  return stateRule !== null && stateRule.gradeBands.length > 0;
+}
+
+/** True when the state sets its numbers by grade and no band contains grade. */
+export function isOutsideGradeBands(stateRule, grade) {
+  return hasGradeBands(stateRule) && !hasTargetNumber(getStateNumbers(stateRule, grade));
+}
+
+export function hasTargetNumber({ days, hours }) {
+  return days !== null || hours !== null;
+}
+
 /**
  * Resolves what one student must reach. For each measure the order of precedence is the student's
  * override, the year's custom number, then the state's number for the grade.
@@ -94,6 +123,12 @@ export function resolveRequirement(target, { grade, daysOverride, hoursOverride 
     coreHours: stateRule?.coreHours ?? null,
     coreHoursAtHome: stateRule?.coreHoursAtHome ?? null,
   };
+}
+
+/** Gives "172 days and 688 hours", "180 days or 900 hours", "875 hours" or "No set days or hours". */
+export function formatRequirement({ days, hours, isEitherEnough }) {
+  const measures = [days && formatCount(days, 'day'), hours && formatCount(hours, 'hour')];
+  return measures.filter(Boolean).join(isEitherEnough ? ' or ' : ' and ') || 'No set days or hours';
 }
 
 /** True where the state counts core hours, which shows the Core and Away from home switches. */

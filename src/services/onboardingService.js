@@ -1,6 +1,6 @@
 import { DEFAULT_SUBJECTS } from '../config/defaultSubjects';
 import { STORAGE_KEYS } from '../config/storageLocations';
-import { EMPTY_ENROLLMENT, saveEnrollments } from '../db/enrollmentRepository';
+import { saveEnrollments } from '../db/enrollmentRepository';
 import { insertSchoolYears, listSchoolYears } from '../db/schoolYearRepository';
 import { insertSubjects } from '../db/subjectRepository';
 import { saveTargets } from '../db/targetRepository';
@@ -11,9 +11,12 @@ import {
   buildTarget,
   findStateRule,
   getStateCodeError,
+  isOutsideGradeBands,
   parseTargetNumbers,
 } from '../domain/targets';
 import { addStudent } from './studentService';
+
+const NO_NUMBERS = { days: null, hours: null };
 
 export function createOnboardingService({ database, device }) {
   function buildDefaultSubjects() {
@@ -49,7 +52,12 @@ export function createOnboardingService({ database, device }) {
       const label = getSchoolYearLabel({ startDate, endDate });
       const schoolYear = { id: device.createId(), label, startDate, endDate, isActive: true };
       const schoolYearId = schoolYear.id;
-      const target = buildTarget(findStateRule(stateCode), numbers);
+      const stateRule = findStateRule(stateCode);
+      // Numbers for a grade that no band covers are the student's, so a sibling keeps the state's.
+      const [yearNumbers, studentNumbers] = isOutsideGradeBands(stateRule, grade)
+        ? [NO_NUMBERS, numbers]
+        : [numbers, NO_NUMBERS];
+      const target = buildTarget(stateRule, yearNumbers);
 
       return database.transact(async (connection) => {
         const student = await addStudent(connection, device, name);
@@ -57,7 +65,13 @@ export function createOnboardingService({ database, device }) {
         await insertSchoolYears(connection, [schoolYear]);
         await saveTargets(connection, [{ ...target, id: device.createId(), schoolYearId }]);
         await saveEnrollments(connection, [
-          { ...EMPTY_ENROLLMENT, studentId: student.id, schoolYearId, grade },
+          {
+            studentId: student.id,
+            schoolYearId,
+            grade,
+            daysOverride: studentNumbers.days,
+            hoursOverride: studentNumbers.hours,
+          },
         ]);
         return { student, schoolYear };
       });

@@ -3,10 +3,11 @@ import { findTarget, saveTargets } from '../db/targetRepository';
 import { assertValid, requireRecord } from '../domain/errors';
 import {
   buildTarget,
-  findStateRule,
+  chooseStateRule,
   getStateCodeError,
   parseTargetNumbers,
 } from '../domain/targets';
+import { changeSchoolYearDates } from './schoolYearService';
 
 export function createTargetService({ database }) {
   return {
@@ -15,8 +16,8 @@ export function createTargetService({ database }) {
     listEnrollments: (schoolYearId) =>
       database.read((connection) => listEnrollments(connection, schoolYearId)),
 
-    /** Saves the state and optional custom days and hours. An unchanged state keeps its copied rule. */
-    async update({ schoolYearId, stateCode, days, hours }) {
+    /** Saves the state, optional custom days and hours, and the year's dates when given. */
+    async update({ schoolYearId, stateCode, usesLatestRule, days, hours, startDate, endDate }) {
       const numbers = parseTargetNumbers({ days, hours });
       assertValid({ stateCode: getStateCodeError(stateCode), ...numbers.errors });
       await database.transact(async (connection) => {
@@ -25,9 +26,10 @@ export function createTargetService({ database }) {
           'targets',
           schoolYearId,
         );
-        const stateRule =
-          stateCode === target.stateCode ? target.stateRule : findStateRule(stateCode);
+        const stateRule = chooseStateRule(target, { stateCode, usesLatestRule });
         await saveTargets(connection, [{ ...target, ...buildTarget(stateRule, numbers) }]);
+        if (startDate)
+          await changeSchoolYearDates(connection, { id: schoolYearId, startDate, endDate });
       });
     },
   };

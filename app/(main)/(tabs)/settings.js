@@ -1,5 +1,5 @@
-import { TabScreen } from '../../../src/components/ui/TabScreen';
+import { SettingsScreen } from '../../../src/components/settings/SettingsScreen';
 
 export default function SettingsRoute() {
-  return <TabScreen title="Settings" />;
+  return <SettingsScreen />;
 }

@@ -13,7 +13,7 @@ export const { useGetTargetQuery, useListEnrollmentsQuery, useUpdateTargetMutati
       }),
       updateTarget: build.mutation({
         query: (fields) => (services) => services.targets.update(fields),
-        invalidatesTags: ['Target'],
+        invalidatesTags: ['SchoolYear', 'Target'],
       }),
     }),
   });

@@ -1,0 +1,5 @@
+import { StudentsScreen } from '../../../src/components/students/StudentsScreen';
+
+export default function StudentsRoute() {
+  return <StudentsScreen />;
+}

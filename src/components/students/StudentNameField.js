@@ -1,0 +1,17 @@
+import { TextField } from '../ui/TextField';
+
+/** Edits the form's name. Other props go to the TextField. */
+export function StudentNameField({ form, ...fieldProps }) {
+  return (
+    <TextField
+      label="Student’s name"
+      placeholder="As it should appear on reports"
+      autoCapitalize="words"
+      autoCorrect={false}
+      value={form.values.name}
+      error={form.errors.name}
+      onChangeText={(name) => form.changeValues({ name })}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useGetTargetQuery, useListEnrollmentsQuery } from '../store/endpoints/targets';
+import { useSchoolYears } from './useSchoolYears';
+
+export const NO_ENROLLMENT = { grade: null, daysOverride: null, hoursOverride: null };
+
+/** Loads the target and the enrollments of schoolYearId, which defaults to the active year. */
+export function useYearTarget(schoolYearId) {
+  const { query, schoolYears, activeYear } = useSchoolYears();
+  const schoolYear = schoolYears.find(({ id }) => id === schoolYearId) ?? activeYear;
+  const targetQuery = useGetTargetQuery(schoolYear?.id, { skip: !schoolYear });
+  const enrollmentsQuery = useListEnrollmentsQuery(schoolYear?.id, { skip: !schoolYear });
+  return {
+    queries: [query, targetQuery, enrollmentsQuery],
+    schoolYear,
+    target: targetQuery.data,
+    getEnrollment: (id) =>
+      enrollmentsQuery.data.find(({ studentId }) => studentId === id) ?? NO_ENROLLMENT,
+  };
+}
