@@ -60,7 +60,7 @@ async function saveEnrollment(connection, studentId, { schoolYearId, grade = nul
   ]);
 }
 
-export function createStudentService({ database, device }) {
+export function createStudentService({ database, device, photoMutex }) {
   return {
     list: () => database.read(listStudents),
 
@@ -101,7 +101,7 @@ export function createStudentService({ database, device }) {
         await deleteStudent(connection, id);
         return studentPhotos;
       });
-      await removePhotoFiles(device.files, photos);
+      await photoMutex.runExclusive(() => removePhotoFiles(device.files, photos));
     },
   };
 }
