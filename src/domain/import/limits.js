@@ -1,0 +1,10 @@
+export const MAX_FILE_MEGABYTES = 20;
+export const MAX_ROW_COUNT = 100_000;
+export const MAX_COLUMN_COUNT = 200;
+
+// More new names than these indicate a wrongly matched column, such as notes matched as subjects.
+export const MAX_NEW_STUDENT_COUNT = 50;
+export const MAX_NEW_SUBJECT_COUNT = 200;
+
+/** An earlier year is a typing error, which would otherwise add a school year. */
+export const MIN_YEAR = 1990;
