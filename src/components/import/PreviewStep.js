@@ -1,0 +1,124 @@
+import { formatDate } from '../../domain/dates';
+import { formatCount, formatNumber } from '../../domain/text';
+import { usePlan } from '../../hooks/usePlan';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { LessonsTile } from './LessonsTile';
+import { NewRecordsSection } from './NewRecordsSection';
+import { RejectedRowsSection } from './RejectedRowsSection';
+import { ROW_LISTS } from './rowLists';
+import { StepScreen } from './StepScreen';
+
+const DATE_ORDERS = {
+  monthFirst: { label: 'month first', otherOrder: 'dayFirst' },
+  dayFirst: { label: 'day first', otherOrder: 'monthFirst' },
+};
+
+function DateOrderNotice({ dateReading: { order, isCertain, example }, isBusy, onChange }) {
+  const { label, otherOrder } = DATE_ORDERS[order];
+  return (
+    <Notice
+      icon="calendar-outline"
+      message={`Dates are read ${label}: ${example.text} is ${formatDate(example.date)}.`}
+    >
+      {!isCertain && (
+        <Button
+          variant="plain"
+          disabled={isBusy}
+          label={`Read ${DATE_ORDERS[otherOrder].label}`}
+          onPress={() => onChange(otherOrder)}
+        />
+      )}
+    </Notice>
+  );
+}
+
+function FreeLimitNotice({ entryCount }) {
+  const { remainingEntryCount } = usePlan();
+  if (remainingEntryCount === null || entryCount <= remainingEntryCount) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="lock-closed-outline"
+      message={`You have ${formatCount(remainingEntryCount, 'free lesson')} left, so this import needs the full version.`}
+    />
+  );
+}
+
+function RowListsSection({ preview, onOpenList }) {
+  const lists = Object.entries(ROW_LISTS)
+    .map(([name, list]) => ({ ...list, name, rowCount: list.getRows(preview).length }))
+    .filter(({ rowCount }) => rowCount > 0);
+  return (
+    <Section title="In this file">
+      <ListCard>
+        {lists.map(({ name, title, subtitle, icon, accent, rowCount }) => (
+          <ListRow
+            key={name}
+            title={title}
+            subtitle={subtitle}
+            icon={icon}
+            accent={accent}
+            value={formatNumber(rowCount)}
+            onPress={() => onOpenList(name)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function NothingNewState({ hasPresentEntries }) {
+  return (
+    <EmptyState
+      icon={hasPresentEntries ? 'checkmark-done' : 'help'}
+      accent={hasPresentEntries ? 'green' : 'amber'}
+      title="Nothing new to import"
+      hint={
+        hasPresentEntries
+          ? 'The lessons in this file are already in Hearthbook.'
+          : 'No row could be read as a lesson. Go back to check the columns, or fix the rows below.'
+      }
+    />
+  );
+}
+
+export function PreviewStep({ flow, onOpenList }) {
+  const { preview, error, isBusy, showPreview, save, closePreview, closeFile } = flow;
+  const { newEntries, presentEntries, rejectedRows, dateReading } = preview;
+  const entryCount = newEntries.length;
+  const footer =
+    entryCount > 0 ? (
+      <>
+        {error && <Notice tone="error" message={error.userMessage} />}
+        <Button
+          label={`Import ${formatCount(entryCount, 'lesson')}`}
+          isLoading={isBusy}
+          onPress={save}
+        />
+      </>
+    ) : (
+      <Button label="Choose another file" variant="secondary" onPress={closeFile} />
+    );
+
+  return (
+    <StepScreen title="Preview" onBack={closePreview} footer={footer}>
+      {entryCount > 0 ? (
+        <LessonsTile entries={newEntries} />
+      ) : (
+        <NothingNewState hasPresentEntries={presentEntries.length > 0} />
+      )}
+      <FreeLimitNotice entryCount={entryCount} />
+      {dateReading && (
+        <DateOrderNotice dateReading={dateReading} isBusy={isBusy} onChange={showPreview} />
+      )}
+      <RowListsSection preview={preview} onOpenList={onOpenList} />
+      <NewRecordsSection title="Will also be added" plan={preview} />
+      <RejectedRowsSection rows={rejectedRows} onOpenList={onOpenList} />
+    </StepScreen>
+  );
+}
