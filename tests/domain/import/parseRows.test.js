@@ -1,0 +1,85 @@
+import { CSV_HEADER, getRefusalMessage, parseLines } from '../../support/importFiles';
+
+const ROW = '2026-09-01,Ada,Math,1,';
+
+test('parses a row into an entry with its line number', () => {
+  expect(parseLines([CSV_HEADER, '2026-09-01, Mary  Jo ,Math,1.5,"p. 1, 2"']).entries).toEqual([
+    {
+      lineNumber: 2,
+      date: '2026-09-01',
+      student: 'Mary Jo',
+      subject: 'Math',
+      hours: 1.5,
+      notes: 'p. 1, 2',
+      roundedFrom: null,
+    },
+  ]);
+});
+
+test.each([
+  ['Total,,,4,', 'A total'],
+  ['September total,,,4,', 'A total'],
+  [',,Subtotal,4,', 'A total'],
+  ['2026-09-01,Ada,Daily total,4,', 'A total'],
+  ['October 2026,,,,', 'A heading'],
+  ['Week 3', 'A heading'],
+  ['Date,Student,Subject,Hours,Notes', 'The column names again'],
+])('skips and lists %s', (line, reason) => {
+  expect(parseLines([CSV_HEADER, ROW, line])).toMatchObject({
+    entries: [{ lineNumber: 2 }],
+    rejectedRows: [],
+    skippedRows: [{ lineNumber: 3, reason }],
+  });
+});
+
+test('skips and lists a title', () => {
+  expect(parseLines(['Our log', CSV_HEADER, ROW]).skippedRows).toEqual([
+    { lineNumber: 1, excerpt: 'Our log', reason: 'Above the column names' },
+  ]);
+});
+
+test('keeps a lesson that was sorted above the header', () => {
+  expect(parseLines([ROW, CSV_HEADER, ROW]).entries).toHaveLength(2);
+});
+
+test('keeps a lesson whose subject and notes contain the word total', () => {
+  const { entries } = parseLines([CSV_HEADER, '2026-09-01,Ada,Total Physical Response,1,Total']);
+
+  expect(entries).toHaveLength(1);
+});
+
+test.each([
+  ['2026-09-01,,Math,1,', 'student', /student is empty/],
+  ['2026-09-01,#REF!,Math,1,', 'student', /isn’t a student’s name/],
+  ['2026-09-01,Ada,,1,', 'subject', /subject is empty/],
+  [`2026-09-01,Ada,${'x'.repeat(31)},1,`, 'subject', /30 characters or fewer/],
+  ['2026-09-01,Ada,Math', 'hours', /time is empty/],
+  [`${ROW}Fractions, p. 12`, 'layout', /more cells than/],
+])('rejects %s', (line, field, reason) => {
+  expect(parseLines([CSV_HEADER, line]).rejectedRows).toMatchObject([
+    { lineNumber: 2, field, reason: expect.stringMatching(reason) },
+  ]);
+});
+
+test('rejects long notes instead of shortening them', () => {
+  const { rejectedRows } = parseLines([CSV_HEADER, ROW + 'x'.repeat(2001)]);
+
+  expect(rejectedRows).toMatchObject([{ field: 'notes' }]);
+});
+
+test('gives every row to studentName without a student column', () => {
+  const { entries } = parseLines(['date,subject,hours', '2026-09-01,Math,1'], {
+    studentName: 'Ben',
+  });
+
+  expect(entries).toMatchObject([{ student: 'Ben' }]);
+});
+
+test.each([
+  ['student,subject,hours', /named Date/],
+  ['date,student,hours', /named Subject/],
+  ['date,student,subject', /named Hours or Minutes/],
+  ['date,subject,hours', /whose lessons/],
+])('names the column that %s lacks', (header, message) => {
+  expect(getRefusalMessage(() => parseLines([header, 'x,y,z']))).toMatch(message);
+});
