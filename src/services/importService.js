@@ -66,7 +66,9 @@ export function createImportService({ database, device }) {
     /** Returns the results of parseRows, which takes options, and of planImport. Writes nothing. */
     async preview(table, options) {
       const { parseRows, planImport } = await loadParser();
-      const parsed = parseRows(table, { ...options, today: toDate(device.clock.getNow()) });
+      const storedNames = (await database.read(listStudents)).map(({ name }) => name);
+      const today = toDate(device.clock.getNow());
+      const parsed = parseRows(table, { ...options, storedNames, today });
       const records = await database.read((connection) => listRecords(connection, parsed.entries));
       return { ...parsed, ...planImport(parsed.entries, records) };
     },

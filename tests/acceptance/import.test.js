@@ -8,8 +8,10 @@ import { createTestContext, logLessons } from '../support/testContext';
 const ROW = '2026-09-01,Ada,Math,1,';
 
 async function chooseFile(context, content) {
-  const uri = await writePickedFile(context, content);
-  context.device.documentPicker.pickFile = async () => ({ uri, name: 'lessons.csv' });
+  context.device.documentPicker.pickFile = async () => ({
+    uri: await writePickedFile(context, content),
+    name: 'lessons.csv',
+  });
   await renderApp(context, '/import');
   await press('Choose a CSV file');
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { sumBy } from '../../domain/collections';
-import { formatDateRange } from '../../domain/dates';
+import { formatDate, formatDateRange } from '../../domain/dates';
 import { formatExactHours } from '../../domain/hours';
 import { getDateRange } from '../../domain/import/dateRange';
 import { formatCount } from '../../domain/text';
@@ -13,6 +13,9 @@ import { Text } from '../ui/Text';
 /** The count, hours and dates of entries, which the parent can compare with the spreadsheet's. */
 export function LessonsTile({ entries }) {
   const hours = sumBy(entries, (entry) => entry.hours);
+  const range = getDateRange(entries);
+  const dates =
+    range.startDate === range.endDate ? formatDate(range.startDate) : formatDateRange(range);
   return (
     <Card accent="blue">
       <Row gap="md">
@@ -22,7 +25,7 @@ export function LessonsTile({ entries }) {
             {formatCount(entries.length, 'new lesson')}
           </Text>
           <Text variant="caption" accent="blue">
-            {formatExactHours(hours)} h · {formatDateRange(getDateRange(entries))}
+            {formatExactHours(hours)} h · {dates}
           </Text>
         </Column>
       </Row>

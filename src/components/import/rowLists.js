@@ -1,6 +1,6 @@
 import { formatDate } from '../../domain/dates';
-import { getExcerpt } from '../../domain/import/cellText';
 import { formatExactHours } from '../../domain/hours';
+import { getExcerpt } from '../../domain/import/cellText';
 
 function describeEntry({ date, student, subject, hours, notes }) {
   return {

@@ -6,13 +6,15 @@ const MAX_DURATION_LENGTH = 40;
 const FRACTION_CHARACTERS = { '¼': ' 1/4', '½': ' 1/2', '¾': ' 3/4' };
 
 const FRACTION = /^(?:(\d+)\s+)?(\d)\/([1-9])$/;
+const SCIENTIFIC = /^\d(\.\d+)?e[+-]\d+$/;
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:\s*(?:hours?|hrs?|h))?$/;
 const MINUTES_ONLY = /^([\d\s.,/]+)(?:minutes?|mins?|m)\.?$/;
 const HOURS_AND_MINUTES =
   /^([\d\s.,/]+)(?:hours?|hrs?|h)\.?(?:[,\s]*(?:and\s)?([0-5]?\d)\s*(?:minutes?|mins?|m)?\.?)?$/;
 
-/** Parses a decimal or a fraction such as "1 1/2"; returns null for any other text. */
+/** Parses a number or a fraction such as "1 1/2"; returns null for any other text. */
 function parseQuantity(text) {
+  if (SCIENTIFIC.test(text)) return Number(text);
   const fraction = text.trim().match(FRACTION);
   if (!fraction) return parseDecimal(text);
   const [, whole = 0, numerator, denominator] = fraction;

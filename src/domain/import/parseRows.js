@@ -1,14 +1,12 @@
 import { unescapeCell } from '../csvText';
 import { getNotesError } from '../entries';
 import { assertValid } from '../errors';
-import { getStudentNameError, getSubjectNameError, normalizeName } from '../names';
-import { getCell, getExcerpt, quoteCell } from './cellText';
+import { getNameKey } from '../names';
+import { getCell, getExcerpt } from './cellText';
 import { parseDateCell, resolveDateOrder } from './dateCells';
 import { parseDurationCells } from './durationCells';
+import { parseStudentCell, parseSubjectCell } from './nameCells';
 import { getSkipReason, hasTotalLabel } from './skippedRows';
-
-/** Spreadsheet errors (#REF!), ditto marks and other stand-ins for a missing name. */
-const PLACEHOLDER = /^(#n\/a|#[a-z/0]+[!?]|n\/a|null|[-–—?"”]+)$/i;
 
 /** A column repeats few distinct values, so each is parsed once. */
 function memoize(parseCell) {
@@ -19,29 +17,43 @@ function memoize(parseCell) {
   };
 }
 
-function parseNameCell(text, noun, getNameError) {
-  if (text === '') return { error: `The ${noun} is empty. Give every row its own ${noun}.` };
-  if (PLACEHOLDER.test(text)) return { error: `${quoteCell(text)} isn’t a ${noun}’s name.` };
-  const name = normalizeName(unescapeCell(text));
-  const error = getNameError(name);
-  return error ? { error: `The ${noun} ${quoteCell(name)} can’t be used. ${error}` } : { name };
-}
-
 function parseNotesCell(text) {
   const notes = unescapeCell(text).normalize('NFC').trim();
   return { notes, error: getNotesError(notes) };
 }
 
+/** An unquoted delimiter shifts the later cells. In "1,5," only an empty cell ends up extra. */
+function hasShiftedCells({ cells }, columnCount, hoursIndex) {
+  if (cells.length <= columnCount) return false;
+  if (cells.slice(columnCount).some(Boolean)) return true;
+  return hoursIndex !== null && /^\d+,\d\d?$/.test(cells.slice(hoursIndex, hoursIndex + 2).join());
+}
+
+/** Returns the first { text, lineNumber } of each distinct value below the header. */
+function listDistinctCells({ rows, headerLineNumber }, columnIndex) {
+  const cells = new Map();
+  for (const row of rows) {
+    const text = getCell(row, columnIndex);
+    if (text === '' || row.lineNumber < headerLineNumber || cells.has(text)) continue;
+    cells.set(text, { text, lineNumber: row.lineNumber });
+  }
+  return [...cells.values()];
+}
+
 /** Returns a function from a row to { entry }, or to the first { field, error }. */
-function createRowParser({ headers }, { columns, studentName, dateOrder, today }) {
+function createRowParser(table, { columns, studentName, storedNames = [], dateOrder, today }) {
+  const fileNames = listDistinctCells(table, columns.student).map(({ text }) => text);
+  const knownKeys = new Set([...storedNames, ...fileNames].map(getNameKey));
   const parseDate = memoize((text) => parseDateCell(text, dateOrder, today));
-  const parseStudent = memoize((text) => parseNameCell(text, 'student', getStudentNameError));
-  const parseSubject = memoize((text) => parseNameCell(text, 'subject', getSubjectNameError));
+  const parseStudent = memoize((text) =>
+    storedNames.includes(text) ? { name: text } : parseStudentCell(text, knownKeys),
+  );
+  const parseSubject = memoize(parseSubjectCell);
 
   return (row) => {
-    if (row.cells.slice(headers.length).some(Boolean)) {
+    if (hasShiftedCells(row, table.headers.length, columns.hours)) {
       const error =
-        'This row has more cells than there are column names. Put quotation marks around text that holds a comma or semicolon.';
+        'This row has more cells than there are column names. Put quotation marks around a value that holds a comma or semicolon.';
       return { field: 'layout', error };
     }
     const results = {
@@ -86,24 +98,15 @@ function assertColumnsMatched({ date, student, subject, hours, minutes }, studen
 }
 
 /**
- * Sorts every row of table into entries, rejectedRows or skippedRows. studentName applies without a
- * student column, and dateOrder ('monthFirst' or 'dayFirst') when the dates allow both.
+ * Sorts every row of table into entries, rejectedRows or skippedRows. options holds columns, today,
+ * and optionally studentName (without a student column), storedNames (the app's students) and
+ * dateOrder ('monthFirst' or 'dayFirst', when the dates allow both).
  */
-export function parseRows(table, { columns, studentName, dateOrder, today }) {
+export function parseRows(table, options) {
+  const { columns, studentName, dateOrder } = options;
   assertColumnsMatched(columns, studentName);
-  const dateCells = new Map();
-  for (const row of table.rows) {
-    const text = getCell(row, columns.date);
-    if (row.lineNumber < table.headerLineNumber || dateCells.has(text)) continue;
-    dateCells.set(text, { text, lineNumber: row.lineNumber });
-  }
-  const dateReading = resolveDateOrder([...dateCells.values()], dateOrder);
-  const parseRow = createRowParser(table, {
-    columns,
-    studentName,
-    dateOrder: dateReading?.order,
-    today,
-  });
+  const dateReading = resolveDateOrder(listDistinctCells(table, columns.date), dateOrder);
+  const parseRow = createRowParser(table, { ...options, dateOrder: dateReading?.order });
 
   const entries = [];
   const rejectedRows = [];

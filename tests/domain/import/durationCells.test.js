@@ -3,6 +3,7 @@ import { parseDurationCells } from '../../../src/domain/import/durationCells';
 test.each([
   '1.5',
   '1,5',
+  '1.50E+00',
   '1:30',
   '01:30:00',
   '1 1/2',

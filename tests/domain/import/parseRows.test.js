@@ -54,11 +54,30 @@ test.each([
   ['2026-09-01,Ada,,1,', 'subject', /subject is empty/],
   [`2026-09-01,Ada,${'x'.repeat(31)},1,`, 'subject', /30 characters or fewer/],
   ['2026-09-01,Ada,Math', 'hours', /time is empty/],
+  ['2026-09-01,Ada,Math,1,5,', 'layout', /more cells than/],
   [`${ROW}Fractions, p. 12`, 'layout', /more cells than/],
 ])('rejects %s', (line, field, reason) => {
   expect(parseLines([CSV_HEADER, line]).rejectedRows).toMatchObject([
     { lineNumber: 2, field, reason: expect.stringMatching(reason) },
   ]);
+});
+
+test('accepts a delimiter after the last cell', () => {
+  expect(parseLines([CSV_HEADER, `${ROW}Fractions,`]).entries).toHaveLength(1);
+});
+
+test('rejects a cell that names two known students', () => {
+  const { rejectedRows } = parseLines([CSV_HEADER, ROW, '2026-09-01,Ada & Ben,Math,1,'], {
+    storedNames: ['Ben'],
+  });
+
+  expect(rejectedRows).toMatchObject([{ reason: expect.stringMatching(/more than one student/) }]);
+});
+
+test('accepts a name with a comma', () => {
+  const { entries } = parseLines([CSV_HEADER, '2026-09-01,"Lovelace, Ada",Math,1,']);
+
+  expect(entries).toMatchObject([{ student: 'Lovelace, Ada' }]);
 });
 
 test('rejects long notes instead of shortening them', () => {
