@@ -11,10 +11,23 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.hearthbook', supportsTablet: false },
+  ios: {
+    bundleIdentifier: 'app.hearthbook',
+    supportsTablet: false,
+    // Local networking lets a debug build reach Metro.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: 'app.hearthbook',
     allowBackup: false,
+    // The template and libraries request these; scripts/release/permissions.js lists the rest.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       backgroundColor: BRAND_COLOR,
       foregroundImage: './assets/adaptive-icon.png',
@@ -24,6 +37,10 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Hearthbook uses Face ID to unlock your records.' },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

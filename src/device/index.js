@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import Constants from 'expo-constants';
 
 import { appState } from './appState';
+import { authentication } from './authentication';
 import { openDatabase } from './database';
 import { datePicker } from './datePicker';
 import { documentPicker } from './documentPicker';
@@ -11,6 +12,7 @@ import { imagePicker } from './imagePicker';
 import { images } from './images';
 import { links } from './links';
 import { printer } from './printer';
+import { screenPrivacy } from './screenPrivacy';
 import { sharing } from './sharing';
 import { storage } from './storage';
 
@@ -18,6 +20,7 @@ import { storage } from './storage';
 export const expoDevice = {
   appState,
   appVersion: Constants.expoConfig?.version,
+  authentication,
   clock: { getNow: () => Date.now() },
   createId: randomUUID,
   datePicker,
@@ -29,6 +32,7 @@ export const expoDevice = {
   links,
   openDatabase: () => openDatabase('hearthbook.db'),
   printer,
+  screenPrivacy,
   sharing,
   storage,
 };

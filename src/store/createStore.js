@@ -3,6 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from './api';
 import { draftsSlice } from './draftsSlice';
 import { entitlementSlice } from './entitlementSlice';
+import { lockSlice } from './lockSlice';
 import { createPersistenceMiddleware } from './persistence';
 import { selectionSlice } from './selectionSlice';
 import { sessionSlice } from './sessionSlice';
@@ -12,6 +13,7 @@ const reducer = combineSlices(
   api,
   draftsSlice,
   entitlementSlice,
+  lockSlice,
   selectionSlice,
   sessionSlice,
   timerSlice,

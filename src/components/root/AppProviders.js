@@ -9,6 +9,7 @@ import { logError } from '../../domain/errors';
 import { useDevice } from '../../hooks/useDevice';
 import { launchApp } from '../../launch';
 import { FONT_ASSETS } from '../../theme/typography';
+import { LockGate } from '../lock/LockGate';
 import { PlanUpdater } from '../plan/PlanUpdater';
 import { ConfirmProvider } from '../ui/ConfirmProvider';
 import { ICON_FONT_ASSETS } from '../ui/Icon';
@@ -61,11 +62,13 @@ export function AppProviders({ children }) {
         <StatusBar style="auto" />
         <TodayUpdater />
         <PlanUpdater />
-        <ToastProvider>
-          <OverlayProvider>
-            <ConfirmProvider>{children}</ConfirmProvider>
-          </OverlayProvider>
-        </ToastProvider>
+        <LockGate>
+          <ToastProvider>
+            <OverlayProvider>
+              <ConfirmProvider>{children}</ConfirmProvider>
+            </OverlayProvider>
+          </ToastProvider>
+        </LockGate>
       </GestureHandlerRootView>
     </Provider>
   );

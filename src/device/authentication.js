@@ -1,0 +1,16 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+
+export const authentication = {
+  /** Returns the strongest enrolled method: 'biometric', 'passcode' or 'none'. */
+  async getSecurityLevel() {
+    const level = await getEnrolledLevelAsync();
+    if (level === SecurityLevel.NONE) return 'none';
+    return level === SecurityLevel.SECRET ? 'passcode' : 'biometric';
+  },
+
+  /** Shows the system's prompt, which also offers the passcode. Returns whether it succeeded. */
+  async authenticate(promptMessage) {
+    const { success } = await authenticateAsync({ promptMessage });
+    return success;
+  },
+};
