@@ -74,6 +74,7 @@ export const INITIAL_SCHEMA = `
   CREATE INDEX entriesByDate ON entries (date);
   CREATE INDEX entriesByStudent ON entries (studentId, date);
   CREATE INDEX entriesBySubject ON entries (subjectId, date);
+  CREATE INDEX entriesByCreatedAt ON entries (createdAt);
 
   CREATE TABLE photos (
     id TEXT PRIMARY KEY,
