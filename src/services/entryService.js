@@ -62,6 +62,10 @@ export function createEntryService({ database, device, photoMutex }) {
     });
   }
 
+  // A running backup holds the mutex and still reads these files.
+  const removeDeletedPhotos = (photos) =>
+    photoMutex.runExclusive(() => removePhotoFiles(device.files, photos));
+
   const getEntry = (id) => database.read((connection) => findEntry(connection, id));
 
   return {
@@ -109,10 +113,7 @@ export function createEntryService({ database, device, photoMutex }) {
         await deletePhotosOfEntry(connection, id);
       });
       const keptIds = fields.photos.map((photo) => photo.id);
-      await removePhotoFiles(
-        device.files,
-        entry.photos.filter((photo) => !keptIds.includes(photo.id)),
-      );
+      await removeDeletedPhotos(entry.photos.filter((photo) => !keptIds.includes(photo.id)));
       return result;
     },
 
@@ -122,7 +123,7 @@ export function createEntryService({ database, device, photoMutex }) {
         await deleteEntry(connection, id);
         return entryPhotos;
       });
-      await removePhotoFiles(device.files, photos);
+      await removeDeletedPhotos(photos);
     },
   };
 }

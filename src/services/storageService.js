@@ -17,7 +17,8 @@ const CLEARED_SETTINGS = {
   lastBackupAt: null,
 };
 
-async function removeUnlistedFiles(files, directory, photos) {
+/** Deletes each file in directory that is not one of photos. */
+export async function removeUnlistedFiles(files, directory, photos) {
   const listedPaths = new Set(listPhotoPaths(photos));
   for (const name of await files.listNames(files.resolveDocument(directory))) {
     const path = `${directory}/${name}`;
