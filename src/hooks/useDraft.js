@@ -1,12 +1,9 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectDraft } from '../store/draftsSlice';
+import { useRetainedRecord } from './useRetainedRecord';
 
-/** Returns the draft, or null. An ended draft stays readable, as its screen is still animating out. */
+/** Returns the draft, also once it has ended, or null for an unknown draftId. */
 export function useDraft(draftId) {
-  const storedDraft = useSelector((state) => selectDraft(state, draftId));
-  const [lastDraft, setLastDraft] = useState(storedDraft);
-  if (storedDraft && storedDraft !== lastDraft) setLastDraft(storedDraft);
-  return storedDraft ?? lastDraft;
+  return useRetainedRecord(useSelector((state) => selectDraft(state, draftId)));
 }

@@ -1,13 +1,10 @@
 import { Redirect } from 'expo-router';
 import { useDispatch } from 'react-redux';
 
-import { findSchoolYear } from '../../domain/schoolYears';
-import { tracksCoreHours } from '../../domain/targets';
 import { useDraft } from '../../hooks/useDraft';
-import { useSchoolYears } from '../../hooks/useSchoolYears';
 import { useStudents } from '../../hooks/useStudents';
+import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
 import { draftChanged } from '../../store/draftsSlice';
-import { useGetTargetQuery } from '../../store/endpoints/targets';
 import { FreeLessonsNotice } from '../plan/FreeLessonsNotice';
 import { StudentField } from '../students/StudentField';
 import { ListCard } from '../ui/Card';
@@ -26,13 +23,6 @@ import { useSaveDraft } from './useSaveDraft';
 export function EntryFormScreen({ draftId }) {
   const draft = useDraft(draftId);
   return draft ? <EntryForm draft={draft} /> : <Redirect href="/" />;
-}
-
-function useTracksCoreHours(date) {
-  const { schoolYears, activeYear } = useSchoolYears();
-  const schoolYear = findSchoolYear(schoolYears, date) ?? activeYear;
-  const { data: target } = useGetTargetQuery(schoolYear?.id, { skip: !schoolYear });
-  return tracksCoreHours(target);
 }
 
 function EntryForm({ draft }) {
