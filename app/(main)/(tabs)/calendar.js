@@ -1,5 +1,5 @@
-import { TabScreen } from '../../../src/components/ui/TabScreen';
+import { CalendarScreen } from '../../../src/components/calendar/CalendarScreen';
 
 export default function CalendarRoute() {
-  return <TabScreen title="Calendar" />;
+  return <CalendarScreen />;
 }

@@ -31,8 +31,8 @@ function describeProjection({ name, finishDate, weeklyAmount }, schoolYear) {
 
 function describeRemainder({ name, total, required }, totals) {
   const remainder = required - total;
-  if (name !== 'days') return formatExactHours(remainder);
-  return totals.shortDayCount > 0 ? formatCount(remainder, 'full day') : String(remainder);
+  if (name !== 'days') return `${formatExactHours(remainder)} h`;
+  return formatCount(remainder, totals.shortDayCount > 0 ? 'full day' : 'day');
 }
 
 function describeStudentMeasure(name, { progress, schoolYear }, today) {
