@@ -56,7 +56,8 @@ test('shows a state’s numbers, source, check date and the disclaimer', async (
 
   expect(screen.getByLabelText('172 school days')).toBeOnTheScreen();
   expect(screen.getByLabelText('688 hours')).toBeOnTheScreen();
-  expect(screen.getByText(/Colo\. Rev\. Stat\..* Checked Jan 10, 2027/)).toBeOnTheScreen();
+  expect(screen.getByText('Colo. Rev. Stat. § 22-33-104.5(3)')).toBeOnTheScreen();
+  expect(screen.getByText('Checked Jan 10, 2027')).toBeOnTheScreen();
   expect(screen.getByText(/not legal advice/)).toBeOnTheScreen();
 });
 

@@ -28,7 +28,7 @@ export function SchoolYearStep({ form }) {
         icon="phone-portrait"
         accent="teal"
         title="Your records stay on this phone"
-        message="Nothing is sent anywhere, and your phone’s cloud backup is off for Hearthbook. If you lose the phone, a backup file is the only way to get your records back. Make one for free in Settings."
+        message="They aren’t sent anywhere, and your phone’s cloud backup is off for Hearthbook. If you lose the phone, a backup file is the only way to get your records back. Make one for free in Settings."
       />
     </>
   );

@@ -21,6 +21,7 @@ export function StudentStep({ form, onSubmit }) {
           form={form}
           hint="You can add more students later."
           returnKeyType="next"
+          onFocus={() => form.scrollToField('name')}
           onSubmitEditing={onSubmit}
         />
       </View>

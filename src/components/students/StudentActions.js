@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 
-import { formatCount } from '../../domain/text';
+import { formatCount, formatList } from '../../domain/text';
 import { useStudents } from '../../hooks/useStudents';
 import { useSubmit } from '../../hooks/useSubmit';
 import {
@@ -22,11 +22,11 @@ function buildDeletePrompt({ name, archived }, { entryCount, photoCount }) {
     return { ...prompt, message, confirmLabel: 'Delete' };
   }
   const lessons = formatCount(entryCount, 'lesson');
-  const photos = formatCount(photoCount, 'photo');
+  const records = [lessons, photoCount > 0 && formatCount(photoCount, 'photo'), 'any days off'];
   const alternative = archived ? '' : ' To keep these records, archive the student instead.';
   return {
     ...prompt,
-    message: `This deletes ${lessons}, ${photos} and any days off, from every school year. It can’t be undone.${alternative}`,
+    message: `This deletes ${formatList(records.filter(Boolean))}, from every school year. It can’t be undone.${alternative}`,
     confirmLabel: `Delete student and ${lessons}`,
   };
 }

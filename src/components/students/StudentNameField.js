@@ -5,7 +5,7 @@ export function StudentNameField({ form, ...fieldProps }) {
   return (
     <TextField
       label="Student’s name"
-      placeholder="As it should appear on reports"
+      placeholder="First or full name"
       autoCapitalize="words"
       autoCorrect={false}
       value={form.values.name}

@@ -6,17 +6,16 @@ import { Footnote } from '../ui/Footnote';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-/** A rule's text, source and check date, always with the disclaimer. */
+/** A rule's text, source and check date. The disclaimer leads, as a long text would push it out of view. */
 export function StateRuleSummary({ stateRule }) {
   return (
-    <Column>
-      <Card>
-        <Text>{stateRule.summary}</Text>
-        <Footnote>
-          {stateRule.sourceLabel} · Checked {formatDate(stateRule.checkedOn)}
-        </Footnote>
-      </Card>
+    <Card>
       <Notice message={LEGAL_DISCLAIMER} />
-    </Column>
+      <Text>{stateRule.summary}</Text>
+      <Column gap="xs">
+        <Footnote>{stateRule.sourceLabel}</Footnote>
+        <Footnote>Checked {formatDate(stateRule.checkedOn)}</Footnote>
+      </Column>
+    </Card>
   );
 }
