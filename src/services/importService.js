@@ -4,6 +4,7 @@ import { listStudents } from '../db/studentRepository';
 import { listSubjects } from '../db/subjectRepository';
 import { toDate } from '../domain/dates';
 import { getDateRange } from '../domain/import/dateRange';
+import { memoize } from '../domain/import/memoize';
 import { getNameKey } from '../domain/names';
 import { yieldUnlessAborted } from './cancellation';
 import { insertCountedEntries } from './planLimits';
@@ -27,8 +28,10 @@ async function listRecords(connection, entries) {
   };
 }
 
-function mapIdsByNameKey(records) {
-  return new Map(records.map(({ id, name }) => [getNameKey(name), id]));
+function createIdGetter(records) {
+  return memoize(
+    (name) => records.find((record) => getNameKey(record.name) === getNameKey(name)).id,
+  );
 }
 
 export function createImportService({ database, device }) {
@@ -37,13 +40,13 @@ export function createImportService({ database, device }) {
     for (const name of plan.newSubjectNames) await addSubject(connection, device, { name });
     for (const range of plan.newSchoolYears) await addSchoolYear(connection, device, range);
 
-    const studentIds = mapIdsByNameKey(await listStudents(connection));
-    const subjectIds = mapIdsByNameKey(await listSubjects(connection));
+    const getStudentId = createIdGetter(await listStudents(connection));
+    const getSubjectId = createIdGetter(await listSubjects(connection));
     const now = device.clock.getNow();
     const entries = plan.newEntries.map(({ date, student, subject, hours, notes }) => ({
       id: device.createId(),
-      studentId: studentIds.get(getNameKey(student)),
-      subjectId: subjectIds.get(getNameKey(subject)),
+      studentId: getStudentId(student),
+      subjectId: getSubjectId(subject),
       date,
       hours,
       notes,

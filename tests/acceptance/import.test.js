@@ -170,3 +170,37 @@ test('keeps the preview for a retry after a failed write', async () => {
 
   expect(await listStoredEntries(context)).toHaveLength(1);
 });
+
+test('shows the imported lessons on Home', async () => {
+  await previewLines(await createTestContext(), [CSV_HEADER, `${ROW}Fractions`]);
+
+  await press('Import 1 lesson');
+  await press('Done');
+
+  expect(screen.getByText(/Fractions/)).toBeOnTheScreen();
+});
+
+describe('past the free limit', () => {
+  async function importTwoLessons() {
+    const context = await createTestContext({ settings: { lifetimeEntryCount: 13 } });
+    await previewLines(context, [CSV_HEADER, ROW, ROW]);
+    await press('Import 2 lessons');
+    return context;
+  }
+
+  test('opens the Paywall and writes nothing', async () => {
+    const context = await importTwoLessons();
+
+    expect(screen.getByText(/Nothing has been imported yet/)).toBeOnTheScreen();
+    expect(await listStoredEntries(context)).toEqual([]);
+  });
+
+  test('returns to the same preview after a purchase', async () => {
+    const context = await importTwoLessons();
+
+    await press('Buy lifetime');
+    await press('Import 2 lessons');
+
+    expect(await listStoredEntries(context)).toHaveLength(2);
+  });
+});

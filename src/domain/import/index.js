@@ -1,4 +1,5 @@
 export { matchColumns } from './columns';
+export { assertFileSize } from './fileChecks';
 export { parseRows } from './parseRows';
 export { planImport } from './planImport';
-export { assertFileSize, readTable } from './readTable';
+export { readTable } from './readTable';

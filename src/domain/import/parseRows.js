@@ -5,17 +5,9 @@ import { getNameKey } from '../names';
 import { getCell, getExcerpt } from './cellText';
 import { parseDateCell, resolveDateOrder } from './dateCells';
 import { parseDurationCells } from './durationCells';
+import { memoize } from './memoize';
 import { parseStudentCell, parseSubjectCell } from './nameCells';
 import { getSkipReason, hasTotalLabel } from './skippedRows';
-
-/** A column repeats few distinct values, so each is parsed once. */
-function memoize(parseCell) {
-  const results = new Map();
-  return (text) => {
-    if (!results.has(text)) results.set(text, parseCell(text));
-    return results.get(text);
-  };
-}
 
 function parseNotesCell(text) {
   const notes = unescapeCell(text).normalize('NFC').trim();

@@ -3,14 +3,21 @@ import { getNameKey } from '../names';
 import { findSchoolYear, proposeSchoolYear } from '../schoolYears';
 import { formatNumber } from '../text';
 import { MAX_NEW_STUDENT_COUNT, MAX_NEW_SUBJECT_COUNT } from './limits';
+import { memoize } from './memoize';
 
-function getEntryKey({ date, student, subject, hours, notes }) {
-  const comparableNotes = notes.normalize('NFC').replace(/\s+|\u200B/g, '');
-  return [date, getNameKey(student), getNameKey(subject), hours, comparableNotes].join('\n');
+/** Notes are compared without spacing, since reading a file changes its line breaks. */
+function createKeyGetter() {
+  const getCachedNameKey = memoize(getNameKey);
+  return ({ date, student, subject, hours, notes }) => {
+    const notesKey = notes.normalize('NFC').replace(/[\s\u200B]+/g, '');
+    return `${date}\n${getCachedNameKey(student)}\n${getCachedNameKey(subject)}\n${hours}\n${notesKey}`;
+  };
 }
 
 /** Each stored entry accounts for one equal row, so identical rows in a file stay separate lessons. */
 function separateStoredEntries(entries, storedEntries) {
+  const getEntryKey = createKeyGetter();
+  const storedDates = new Set(storedEntries.map((entry) => entry.date));
   const storedCounts = new Map();
   for (const key of storedEntries.map(getEntryKey)) {
     storedCounts.set(key, (storedCounts.get(key) ?? 0) + 1);
@@ -18,7 +25,7 @@ function separateStoredEntries(entries, storedEntries) {
   const newEntries = [];
   const presentEntries = [];
   for (const entry of entries) {
-    const key = getEntryKey(entry);
+    const key = storedDates.has(entry.date) ? getEntryKey(entry) : null;
     const storedCount = storedCounts.get(key);
     if (storedCount) storedCounts.set(key, storedCount - 1);
     (storedCount ? presentEntries : newEntries).push(entry);

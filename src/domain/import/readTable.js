@@ -1,40 +1,19 @@
 import Papa from 'papaparse';
 
-import { AppError } from '../errors';
-import { formatNumber } from '../text';
 import { countNamedFields } from './columns';
 import { hasDateShape } from './dateCells';
-import { MAX_COLUMN_COUNT, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from './limits';
+import {
+  assertLineLimits,
+  assertReadableRow,
+  assertRowCount,
+  createEmptyRefusal,
+  createEncodingRefusal,
+} from './fileChecks';
+import { MAX_ROW_COUNT } from './limits';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
-
-function createRefusal(message, userMessage) {
-  return new AppError('UNREADABLE_FILE', message, { userMessage });
-}
-
-export function assertFileSize(byteCount) {
-  if (byteCount <= MAX_FILE_MEGABYTES * 1024 * 1024) return;
-  throw createRefusal(
-    `byteCount ${byteCount} exceeds ${MAX_FILE_MEGABYTES} MB`,
-    `This file is larger than ${MAX_FILE_MEGABYTES} MB. Split it into smaller files, such as one for each year.`,
-  );
-}
-
-function createEncodingRefusal() {
-  return createRefusal(
-    'bytes are not UTF-8 text',
-    'This file isn’t UTF-8 text. It may be a workbook, or a CSV in another encoding. Open it in your spreadsheet app and save it as “CSV UTF-8”.',
-  );
-}
-
-function createEmptyRefusal() {
-  return createRefusal(
-    'The file has no data row',
-    'This file has no lessons. It needs a row of column names, then one row for each lesson.',
-  );
-}
 
 function decodeText(bytes) {
   try {
@@ -87,40 +66,16 @@ function findHeader(text) {
   return candidates.sort((left, right) => right.cellCount - left.cellCount)[0];
 }
 
-function assertRowCount(rowCount) {
-  if (rowCount === 0) throw createEmptyRefusal();
-  if (rowCount <= MAX_ROW_COUNT) return;
-  throw createRefusal(
-    `rowCount exceeds ${MAX_ROW_COUNT}`,
-    `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it into smaller files, such as one for each year.`,
-  );
-}
-
-function assertReadableRow({ lineNumber, cells, hasQuoteError }) {
-  if (hasQuoteError) {
-    throw createRefusal(
-      `Malformed quotes at lineNumber ${lineNumber}`,
-      `Line ${formatNumber(lineNumber)} has a quotation mark that isn’t closed at the end of its cell, so the rows after it can’t be told apart. Fix that line, or save the file again from a spreadsheet app.`,
-    );
-  }
-  if (cells.length > MAX_COLUMN_COUNT) {
-    throw createRefusal(
-      `columnCount ${cells.length} exceeds ${MAX_COLUMN_COUNT}`,
-      `This file has more than ${MAX_COLUMN_COUNT} columns. Delete the ones that you don’t need.`,
-    );
-  }
-}
-
 /**
  * Reads CSV bytes into { headers, headerLineNumber, rows }. rows holds every other non-empty row as
  * { lineNumber, cells }. A file without a header row has empty headers and headerLineNumber 0.
  */
 export function readTable(bytes) {
-  assertFileSize(bytes.length);
   const text = decodeText(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(/[\u200B\uFEFF]/g, '');
   if (text.includes('\0')) throw createEncodingRefusal();
+  assertLineLimits(text);
 
   const header = findHeader(text);
   if (!header) throw createEmptyRefusal();

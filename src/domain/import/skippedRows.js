@@ -22,6 +22,9 @@ export function getSkipReason(row, { headers, headerLineNumber }, columns) {
   const filledCells = row.cells.filter(Boolean);
   if (TOTAL_WORD.test(getCell(row, columns.date) || filledCells[0])) return 'A total';
   if (filledCells.length === 1 && isSectionHeading(filledCells[0])) return 'A heading';
+  // A checkbox or formula column fills rows that are otherwise empty.
+  const isBlank = Object.values(columns).every((index) => getCell(row, index) === '');
+  if (isBlank && row.cells.length > 1) return 'Empty in the matched columns';
   const isHeader = row.cells.every(
     (cell, index) => cell.toLowerCase() === (headers[index] ?? '').toLowerCase(),
   );

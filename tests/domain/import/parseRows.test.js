@@ -32,6 +32,12 @@ test.each([
   });
 });
 
+test('skips and lists a row that only an unmatched column fills', () => {
+  expect(parseLines([`${CSV_HEADER},Done`, ',,,,,FALSE']).skippedRows).toMatchObject([
+    { lineNumber: 2, reason: 'Empty in the matched columns' },
+  ]);
+});
+
 test('skips and lists a title', () => {
   expect(parseLines(['Our log', CSV_HEADER, ROW]).skippedRows).toEqual([
     { lineNumber: 1, excerpt: 'Our log', reason: 'Above the column names' },

@@ -119,6 +119,18 @@ describe('refusals', () => {
     );
   });
 
+  test('refuses a line of 50,001 characters', () => {
+    expect(getRefusalMessage(() => readText(`${CSV_HEADER}\n${'x'.repeat(50_001)}`))).toMatch(
+      /^Line 2 has more than 50,000 characters/,
+    );
+  });
+
+  test('refuses 2,000,001 lines', () => {
+    expect(getRefusalMessage(() => readText('\n'.repeat(2_000_001)))).toMatch(
+      /more than 2,000,000 lines/,
+    );
+  });
+
   test('accepts exactly 20 MB', () => {
     expect(() => assertFileSize(20_971_520)).not.toThrow();
   });
