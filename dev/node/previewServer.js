@@ -4,6 +4,12 @@ const path = require('node:path');
 
 const sirv = require('sirv');
 
+const { handlePrintRequest } = require('./printMiddleware');
+
 const serveFiles = sirv(path.join(__dirname, '../build'), { single: true, dev: true });
 
-http.createServer(serveFiles).listen(Number(process.argv[2]), '127.0.0.1');
+http
+  .createServer((request, response) =>
+    handlePrintRequest(request, response, () => serveFiles(request, response)),
+  )
+  .listen(Number(process.argv[2]), '127.0.0.1');

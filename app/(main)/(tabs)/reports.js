@@ -1,5 +1,5 @@
-import { TabScreen } from '../../../src/components/ui/TabScreen';
+import { ReportsScreen } from '../../../src/components/reports/ReportsScreen';
 
 export default function ReportsRoute() {
-  return <TabScreen title="Reports" />;
+  return <ReportsScreen />;
 }

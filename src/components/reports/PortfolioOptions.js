@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { toggleItem } from '../../domain/collections';
+import { formatCount } from '../../domain/text';
+import { SubjectIcon } from '../subjects/SubjectIcon';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { CheckRow } from '../ui/CheckRow';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { SwitchRow } from '../ui/SwitchRow';
+
+const ALL_LABEL = 'All subjects';
+
+function describeSubjects(subjects) {
+  if (subjects.length === 0) return ALL_LABEL;
+  return subjects.length === 1 ? subjects[0].name : formatCount(subjects.length, 'subject');
+}
+
+/** An empty options.subjectIds means every subject. */
+export function PortfolioOptions({ options: { isPhotosOnly, subjectIds }, subjects, onChange }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  return (
+    <>
+      <ListCard>
+        <SwitchRow
+          title="Only lessons with photos"
+          isOn={isPhotosOnly}
+          onChange={(isOn) => onChange({ isPhotosOnly: isOn })}
+        />
+        <ListRow
+          title="Subjects"
+          value={describeSubjects(subjects.filter(({ id }) => subjectIds.includes(id)))}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListCard>
+      {isSheetOpen && (
+        <Sheet title="Subjects in the portfolio" onClose={closeSheet}>
+          <ListCard>
+            <CheckRow
+              title={ALL_LABEL}
+              icon="apps"
+              accent="slate"
+              isChecked={subjectIds.length === 0}
+              onPress={() => onChange({ subjectIds: [] })}
+            />
+            {subjects.map((subject) => (
+              <CheckRow
+                key={subject.id}
+                title={subject.name}
+                subtitle={subject.hidden ? 'Hidden' : undefined}
+                leading={<SubjectIcon subject={subject} size={32} />}
+                isChecked={subjectIds.includes(subject.id)}
+                onPress={() => onChange({ subjectIds: toggleItem(subjectIds, subject.id) })}
+              />
+            ))}
+          </ListCard>
+          <Button label="Done" onPress={closeSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+}

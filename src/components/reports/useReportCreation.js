@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { useCancellableTask } from '../../hooks/useCancellableTask';
+import { useSubmit } from '../../hooks/useSubmit';
+import { runService } from '../../store/serviceThunk';
+import { openPaywall } from '../ui/navigation';
+import { useToast } from '../ui/ToastProvider';
+
+/**
+ * Creates a report and opens the share sheet. outcome is null, { error } after a failure, or
+ * { files } while the parent shares them one at a time.
+ */
+export function useReportCreation() {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { progress, run, cancel } = useCancellableTask();
+  const [outcome, setOutcome] = useState(null);
+
+  // Android rejects a second call while its share sheet is open.
+  const [shareFile] = useSubmit(async (file) => {
+    const { error } = await dispatch(runService((services) => services.reports.share(file)));
+    if (error) showToast('Your report is made, but sharing didn’t open. Try again.', 'error');
+  });
+
+  async function createReport(request) {
+    setOutcome(null);
+    const {
+      data: files,
+      error,
+      isCancelled,
+    } = await run((services, options) => services.reports.create(request, options));
+    if (isCancelled) return;
+    if (error?.code === 'PAID_PLAN_REQUIRED') openPaywall('reports');
+    else if (error) setOutcome({ error });
+    else if (files.length > 1) setOutcome({ files });
+    else await shareFile(files[0]);
+  }
+
+  return {
+    progress,
+    outcome,
+    createReport,
+    shareFile,
+    cancel,
+    clearOutcome: () => setOutcome(null),
+  };
+}

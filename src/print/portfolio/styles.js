@@ -1,0 +1,100 @@
+import { css } from '../html';
+
+export const PORTFOLIO_STYLES = css`
+  .cover {
+    padding: 64pt 0 48pt;
+    text-align: center;
+  }
+  .cover.compact {
+    padding: 20pt 0 12pt;
+  }
+  .cover .name {
+    font-size: 34pt;
+    line-height: 40pt;
+  }
+  .cover .scope {
+    margin-top: 8pt;
+    font-size: 11pt;
+    line-height: 15pt;
+    color: #333;
+  }
+  .figures {
+    display: flex;
+    margin-top: 14pt;
+    padding: 10pt 0;
+    border-bottom: 0.75pt solid #000;
+  }
+  .figures div {
+    flex: 1;
+    text-align: center;
+  }
+  .figures div + div {
+    border-left: 0.5pt solid #ccc;
+  }
+  .figures .figure {
+    font-size: 19pt;
+    line-height: 23pt;
+    font-weight: 700;
+  }
+  .month {
+    padding: 18pt 0 4pt;
+    font-size: 15pt;
+    line-height: 19pt;
+  }
+  .unbroken:first-child .month {
+    padding-top: 0;
+  }
+  .lesson {
+    padding: 4pt 0 4pt 78pt;
+  }
+  .lesson.first-of-day {
+    padding-top: 6pt;
+    border-top: 0.5pt solid #999;
+  }
+  .month + .lesson {
+    border-top: 1.25pt solid #000;
+  }
+  .lesson-date {
+    float: left;
+    margin-left: -78pt;
+    color: #666;
+  }
+  .first-of-day .lesson-date {
+    font-weight: 700;
+    color: #000;
+  }
+  .subject {
+    font-size: 10pt;
+  }
+  .notes {
+    display: block;
+    padding-right: 44pt;
+    font-size: 9.5pt;
+    line-height: 13pt;
+    white-space: pre-wrap;
+  }
+  .photos {
+    padding: 6pt 0 3pt;
+    font-size: 0;
+    line-height: 0;
+    white-space: nowrap;
+  }
+  .photo {
+    display: inline-block;
+    vertical-align: top;
+    box-sizing: content-box;
+    border: 0.5pt solid #999;
+  }
+  .photo + .photo {
+    margin-left: 8pt;
+  }
+  .placeholder {
+    width: 128pt;
+    padding: 36pt 0;
+    border-style: dashed;
+    font-size: 8pt;
+    line-height: 12pt;
+    text-align: center;
+    color: #333;
+  }
+`;
