@@ -69,7 +69,7 @@ export function createReportService({ database, device }) {
         return {
           dayCount: new Set(dailyTotals.map((day) => day.date)).size,
           entryCount: sumBy(dailyTotals, (day) => day.entryCount),
-          hours: sumBy(dailyTotals, (day) => day.hours),
+
           portfolio: await countEntries(
             connection,
             getReportFilter({ studentId, range, ...options }),

@@ -13,9 +13,11 @@ import { TabScreen } from '../ui/TabScreen';
 import { CreationOverlay } from './CreationOverlay';
 import { PortfolioOptions } from './PortfolioOptions';
 import { RangeFields, RangeRow } from './RangeRow';
+import { ReportContents } from './ReportContents';
 import { ReportNamesSheet } from './ReportNamesSheet';
 import { ReportStudentRow } from './ReportStudentRow';
 import { ReportTypeList } from './ReportTypeList';
+import { REPORT_TYPES } from './reportTypes';
 import { useReportCreation } from './useReportCreation';
 import { useReportRequest } from './useReportRequest';
 
@@ -78,18 +80,24 @@ export function ReportForm({ settings, subjects }) {
           onChange={actions.setCustomRange}
         />
       )}
-      <ReportTypeList
-        request={request}
-        isLocked={!isPaid}
-        onSelect={selectType}
-        portfolioOptions={
-          <PortfolioOptions
-            options={request}
-            subjects={subjects}
-            onChange={actions.setPortfolioOptions}
-          />
-        }
-      />
+      <ReportTypeList request={request} isLocked={!isPaid} onSelect={selectType} />
+      {isPaid && request.type === 'portfolio' && (
+        <PortfolioOptions
+          options={request}
+          subjects={subjects}
+          onChange={actions.setPortfolioOptions}
+        />
+      )}
+      {isPaid ? (
+        <ReportContents report={REPORT_TYPES.find(({ type }) => type === request.type)} />
+      ) : (
+        <Notice
+          tone="brand"
+          icon="sparkles"
+          title="Reports are part of the full version"
+          message="Every lesson you’ve already logged will be in them."
+        />
+      )}
       <Notice
         icon="shield-checkmark-outline"
         message="Made on this phone. You choose who gets it."

@@ -42,7 +42,7 @@ function NamesForm({ settings, onContinue, onClose }) {
       <SheetTextField label="Parent’s name" autoComplete="name" {...getFieldProps('parentName')} />
       <SheetTextField
         label="School name"
-        placeholder="Such as Maple Hill Homeschool"
+
         {...getFieldProps('schoolName')}
       />
       {error && !error.fieldErrors && <Notice tone="error" message={error.userMessage} />}

@@ -1,4 +1,4 @@
-import { formatDate } from '../../domain/dates';
+import { countDaysBetween, formatDate } from '../../domain/dates';
 import { formatExactHours } from '../../domain/hours';
 import { getStateNumbers, LEGAL_DISCLAIMER } from '../../domain/targets';
 import { formatCount, formatList } from '../../domain/text';
@@ -20,6 +20,15 @@ import { renderYearGrid } from './yearGrid';
 export const ATTENDANCE_TITLE = 'Attendance and Hours';
 
 const LONG_DATE_PATTERN = 'MMMM d, yyyy';
+
+/** Past either limit the summary is set tighter, so that it stays on the first page. */
+const MAX_REGULAR_SUBJECT_COUNT = 12;
+const MAX_REGULAR_YEAR_DAY_COUNT = 366;
+
+function isCompact({ heading: { schoolYear }, subjects }) {
+  const dayCount = countDaysBetween(schoolYear.startDate, schoolYear.endDate);
+  return subjects.length > MAX_REGULAR_SUBJECT_COUNT || dayCount > MAX_REGULAR_YEAR_DAY_COUNT;
+}
 
 function renderSubjectSection({ heading, subjects, periodTotals }) {
   const formatPeriodHours = (subject) => formatColumnHours(subject.hours);
@@ -88,8 +97,7 @@ export function renderAttendanceDocument(report) {
     renderFacts(report.heading),
     renderTotalsSection(report),
     renderYearGrid(report),
-    renderSubjectSection(report),
-    renderDisclaimer(report),
+    html`<div class="unbroken">${renderSubjectSection(report)} ${renderDisclaimer(report)}</div>`,
   ];
   const record = [
     renderDailyRecord(report),
@@ -98,7 +106,7 @@ export function renderAttendanceDocument(report) {
   ];
   return renderDocument(
     ATTENDANCE_STYLES,
-    html`${summary}
+    html`<div class="${isCompact(report) && 'compact'}">${summary}</div>
       <div class="new-page">${record}</div>`,
   );
 }

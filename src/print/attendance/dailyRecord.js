@@ -9,9 +9,7 @@ import { formatCount } from '../../domain/text';
 import { formatColumnHours, renderSection } from '../frame';
 import { html } from '../html';
 
-const MAX_TABLE_LINE_COUNT = 46;
-/** Fewer characters than fit the narrowest subjects column, so that line counts err high. */
-const LINE_LENGTH = 44;
+const MAX_TABLE_LINE_COUNT = 50;
 
 const HOURS_COLUMN = { label: 'Hours', key: 'hours', className: 'hours' };
 const CORE_COLUMNS = [
@@ -19,12 +17,16 @@ const CORE_COLUMNS = [
   { label: 'Core at home', key: 'coreHoursAtHome', className: 'core-at-home' },
 ];
 
+// lineLength is fewer characters than fit the subjects column, so that line counts err high.
+const PLAIN_LAYOUT = { columns: [HOURS_COLUMN], lineLength: 70 };
+const CORE_LAYOUT = { columns: [HOURS_COLUMN, ...CORE_COLUMNS], lineLength: 46 };
+
 function formatSubjects({ subjects }) {
   return subjects.map(({ name, hours }) => `${name}\u00a0(${formatExactHours(hours)})`).join(', ');
 }
 
-function countLines(days) {
-  return sumBy(days, (day) => Math.ceil(formatSubjects(day).length / LINE_LENGTH));
+function countLines(days, { lineLength }) {
+  return sumBy(days, (day) => Math.ceil(formatSubjects(day).length / lineLength));
 }
 
 function renderDayRow(day, { columns, requirement }) {
@@ -38,17 +40,22 @@ function renderDayRow(day, { columns, requirement }) {
   </tr>`;
 }
 
-function renderSubtotalRow(days, { columns }) {
+function renderSubtotalRow(days, { columns, isWholeYear }) {
   return html`<tr class="total">
     <th colspan="2">${formatDate(days[0].date, 'MMMM')} total</th>
     ${columns.map(({ key }) => html`<td class="number">${formatColumnHours(sumBy(days, (day) => day[key]))}</td>`)}
-    <td class="day-subjects">${formatCount(days.length, 'school day')}</td>
+    <td class="day-subjects">
+      ${formatCount(days.length, 'school day')}${!isWholeYear && ' in this period'}
+    </td>
   </tr>`;
 }
 
 function renderMonth(monthDays, layout) {
   const monthName = formatDate(monthDays[0].date, 'MMMM yyyy');
-  const tables = partitionItems(monthDays, (days) => countLines(days) <= MAX_TABLE_LINE_COUNT);
+  const tables = partitionItems(
+    monthDays,
+    (days) => countLines(days, layout) <= MAX_TABLE_LINE_COUNT,
+  );
   return tables.map((days, index) =>
     renderSection(
       { title: index === 0 ? monthName : `${monthName}, continued` },
@@ -71,8 +78,12 @@ function renderMonth(monthDays, layout) {
 }
 
 /** One row for each school day of the range, by month. */
-export function renderDailyRecord({ days, requirement }) {
-  const columns = requirement.coreHours === null ? [HOURS_COLUMN] : [HOURS_COLUMN, ...CORE_COLUMNS];
+export function renderDailyRecord({ heading, days, requirement }) {
+  const layout = {
+    ...(requirement.coreHours === null ? PLAIN_LAYOUT : CORE_LAYOUT),
+    requirement,
+    isWholeYear: heading.isWholeYear,
+  };
   const months = [...groupItems(days, (day) => day.date.slice(0, 7)).values()];
-  return months.map((monthDays) => renderMonth(monthDays, { columns, requirement }));
+  return months.map((monthDays) => renderMonth(monthDays, layout));
 }

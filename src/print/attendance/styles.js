@@ -26,7 +26,7 @@ export const ATTENDANCE_STYLES = css`
   }
   .grid {
     font-size: 8pt;
-    line-height: 11pt;
+    line-height: 12pt;
   }
   .grid th,
   .grid td {
@@ -53,9 +53,7 @@ export const ATTENDANCE_STYLES = css`
   .grid td.date {
     border: 0.5pt solid #ccc;
   }
-  .grid.dense {
-    line-height: 8.5pt;
-  }
+
   .grid td.outside {
     border-left: 0;
     border-right: 0;
@@ -92,7 +90,24 @@ export const ATTENDANCE_STYLES = css`
     margin-top: 11pt;
     padding-top: 4pt;
     border-top: 0.5pt solid #000;
-    break-inside: avoid;
+  }
+  .compact .section {
+    padding-top: 8pt;
+  }
+  .compact .totals tbody th,
+  .compact .totals tbody td {
+    padding-top: 1pt;
+    padding-bottom: 1pt;
+  }
+  .compact .grid {
+    line-height: 8.5pt;
+  }
+  .compact .subjects.dense {
+    font-size: 7.5pt;
+    line-height: 8.5pt;
+  }
+  .compact .disclaimer {
+    margin-top: 6pt;
   }
   .daily {
     font-size: 8.5pt;

@@ -6,7 +6,6 @@ import { html } from '../html';
 
 const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
 const WEEKEND_DAYS = [0, 6];
-const DENSE_MONTH_COUNT = 13;
 const ABSENCE_LETTERS = { sick: 'S', holiday: 'H' };
 
 function renderMark({ isShort = false, isEarlier = false }) {
@@ -73,7 +72,7 @@ export function renderYearGrid(report) {
   const marksByDate = buildMarksByDate(report);
   return renderSection(
     { title: 'Year at a glance' },
-    html`<table class="grid ${months.length > DENSE_MONTH_COUNT && 'dense'}">
+    html`<table class="grid">
         <thead>
           <tr>
             <th class="month">Month</th>

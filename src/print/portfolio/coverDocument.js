@@ -14,7 +14,7 @@ import { PORTFOLIO_STYLES } from './styles';
 export const PORTFOLIO_TITLE = 'Portfolio';
 
 /** With more subjects than this, the name takes less space so that the cover stays one page. */
-const COMPACT_SUBJECT_COUNT = 20;
+const COMPACT_SUBJECT_COUNT = 14;
 
 const SUBJECT_FIGURES = [
   { label: 'Lessons', format: (subject) => formatNumber(subject.entryCount) },

@@ -4,7 +4,7 @@ import { formatColumnHours, renderDocument } from '../frame';
 import { html } from '../html';
 import { PORTFOLIO_STYLES } from './styles';
 
-// Sizes are in points. A row leaves 7% of the column free, as WebKit prints a point that much larger.
+// Sizes are in points. A row leaves part of its width free, as renderers differ in their scale.
 const SINGLE_PHOTO_LAYOUT = { rowLength: 1, maxWidth: 300, maxHeight: 250 };
 const TWO_PHOTO_LAYOUT = { rowLength: 2, maxWidth: 195, maxHeight: 250 };
 const MANY_PHOTO_LAYOUT = { rowLength: 3, maxWidth: 128, maxHeight: 160 };
@@ -42,11 +42,10 @@ function isSameMonth(date, otherDate) {
 function renderLesson({ date, subject, hours, notes, images }, isFirstOfDay) {
   return html`<article class="lesson ${isFirstOfDay && 'first-of-day'}">
     <p class="lesson-date">${formatDate(date, 'EEE, MMM d')}</p>
-    <p class="spread">
-      <b class="subject">${subject.name}</b
-      ><span class="number">${formatColumnHours(hours)} h</span>
-    </p>
-    ${notes && html`<span class="notes" dir="auto">${notes}</span>`} ${renderPhotos(images)}
+    <p class="subject">${subject.name}</p>
+    <p class="lesson-hours">${formatColumnHours(hours)} h</p>
+    <span class="notes">${notes}</span>
+    ${renderPhotos(images)}
   </article>`;
 }
 

@@ -1,8 +1,9 @@
 import { css } from '../html';
 
+// A lesson's columns are floats, which let notes longer than a page continue on the next.
 export const PORTFOLIO_STYLES = css`
   .cover {
-    padding: 64pt 0 48pt;
+    padding: 104pt 0 88pt;
     text-align: center;
   }
   .cover.compact {
@@ -20,8 +21,8 @@ export const PORTFOLIO_STYLES = css`
   }
   .figures {
     display: flex;
-    margin-top: 14pt;
-    padding: 10pt 0;
+    margin-top: 6pt;
+    padding: 12pt 0;
     border-bottom: 0.75pt solid #000;
   }
   .figures div {
@@ -45,10 +46,13 @@ export const PORTFOLIO_STYLES = css`
     padding-top: 0;
   }
   .lesson {
-    padding: 4pt 0 4pt 78pt;
+    display: flow-root;
+    padding-bottom: 5pt;
+    font-size: 9.5pt;
+    line-height: 13pt;
   }
   .lesson.first-of-day {
-    padding-top: 6pt;
+    padding-top: 5pt;
     border-top: 0.5pt solid #999;
   }
   .month + .lesson {
@@ -56,7 +60,7 @@ export const PORTFOLIO_STYLES = css`
   }
   .lesson-date {
     float: left;
-    margin-left: -78pt;
+    width: 72pt;
     color: #666;
   }
   .first-of-day .lesson-date {
@@ -64,17 +68,21 @@ export const PORTFOLIO_STYLES = css`
     color: #000;
   }
   .subject {
-    font-size: 10pt;
+    float: left;
+    width: 88pt;
+    font-weight: 700;
+  }
+  .lesson-hours {
+    float: right;
   }
   .notes {
     display: block;
-    padding-right: 44pt;
-    font-size: 9.5pt;
-    line-height: 13pt;
+    margin: 0 44pt 0 166pt;
     white-space: pre-wrap;
   }
   .photos {
-    padding: 6pt 0 3pt;
+    clear: both;
+    padding: 5pt 0 3pt 72pt;
     font-size: 0;
     line-height: 0;
     white-space: nowrap;
@@ -83,7 +91,7 @@ export const PORTFOLIO_STYLES = css`
     display: inline-block;
     vertical-align: top;
     box-sizing: content-box;
-    border: 0.5pt solid #999;
+    border: 0.75pt solid #999;
   }
   .photo + .photo {
     margin-left: 8pt;
