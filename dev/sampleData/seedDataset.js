@@ -11,6 +11,7 @@ import { SAMPLE_NOTES } from './sampleNotes';
 
 const LESSON_HOURS = [0.5, 0.75, 1, 1, 1, 1.25, 1.5];
 const DAILY_SUBJECT_COUNT = 2;
+const LAST_BACKUP_AGE_MS = 6 * 24 * 60 * 60 * 1000;
 
 /** Returns a generator of integers below a bound (Park–Miller), the same for the same seed. */
 function createRandom(seed) {
@@ -116,6 +117,10 @@ export async function seedDataset({ database, device }, dataset, workSamples = {
   await database.transact(async (connection) => {
     await insertEntries(connection, entries);
     await insertPhotos(connection, photos);
-    await updateSettings(connection, { lifetimeEntryCount: entries.length, ...dataset.settings });
+    await updateSettings(connection, {
+      lifetimeEntryCount: entries.length,
+      lastBackupAt: entries.length > 0 ? device.clock.getNow() - LAST_BACKUP_AGE_MS : null,
+      ...dataset.settings,
+    });
   });
 }
