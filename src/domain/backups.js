@@ -30,9 +30,9 @@ export function formatBackupAge(lastBackupAt, today) {
     : formatDate(date);
 }
 
-/** Gives "40 KB", "12 MB" or "1.5 GB", rounded up, in the decimal units that phones show. */
+/** Gives "40 KB", "12 MB" or "1.5 GB", rounded up, in decimal units and with a no-break space. */
 export function formatFileSize(byteCount) {
-  if (byteCount >= GIGABYTE) return `${Math.ceil((byteCount * 10) / GIGABYTE) / 10} GB`;
-  if (byteCount >= MEGABYTE) return `${Math.ceil(byteCount / MEGABYTE)} MB`;
-  return `${Math.ceil(byteCount / 1000)} KB`;
+  if (byteCount >= GIGABYTE) return `${Math.ceil((byteCount * 10) / GIGABYTE) / 10}\u00A0GB`;
+  if (byteCount >= MEGABYTE) return `${Math.ceil(byteCount / MEGABYTE)}\u00A0MB`;
+  return `${Math.ceil(byteCount / 1000)}\u00A0KB`;
 }

@@ -1,20 +1,18 @@
 import { DRAFT_DIRECTORY } from '../config/storageLocations';
 import { logError } from '../domain/errors';
-import { removeOrphanPhotos } from './storageService';
+import { removeOrphanPhotos, removeUnlistedFiles } from './storageService';
 
 // Clean-up here never fails a call, as the next launch repeats it.
 export function createRestoreService(context) {
   const { device, photoMutex } = context;
   const { files } = device;
 
-  const removePath = (uri) =>
-    files.remove(uri).catch((error) => logError(`Removing ${uri}`, error));
-
   return {
     /** Returns { uri, name } of a copy in the cache, or null when the parent cancels. */
     pickFile: () => device.documentPicker.pickFile(),
 
-    discardFile: ({ uri }) => removePath(uri),
+    discardFile: ({ uri }) =>
+      files.remove(uri).catch((error) => logError(`Removing ${uri}`, error)),
 
     /** Returns { createdAt, byteCount, recordCounts, studentNames }, or throws the refusal. */
     async inspect({ uri }, taskOptions) {
@@ -28,7 +26,9 @@ export function createRestoreService(context) {
       await photoMutex.runExclusive(async () => {
         try {
           await restoreBackup(context, uri, taskOptions);
-          await removePath(files.resolveDocument(DRAFT_DIRECTORY));
+          await removeUnlistedFiles(files, DRAFT_DIRECTORY, []).catch((error) =>
+            logError('Removing draft photos', error),
+          );
         } finally {
           // The orphans are the old photos after a commit, and the new ones after a failure.
           await removeOrphanPhotos(context).catch((error) => logError('Removing orphans', error));

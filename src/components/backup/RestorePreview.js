@@ -19,11 +19,6 @@ export function RestorePreview({ backup, currentCounts }) {
         value={formatDate(toDate(createdAt))}
         detail={`Records of ${formatList(studentNames)}, as they were at ${format(createdAt, 'h:mm a')}. The file (${formatFileSize(byteCount)}) is complete.`}
       />
-      <RecordCounts
-        title="In this backup"
-        recordCounts={recordCounts}
-        currentCounts={currentCounts}
-      />
       {currentCounts ? (
         <Notice
           tone="warning"
@@ -33,6 +28,11 @@ export function RestorePreview({ backup, currentCounts }) {
       ) : (
         <Notice message="This phone has no records yet, so nothing is replaced." />
       )}
+      <RecordCounts
+        title="In this backup"
+        recordCounts={recordCounts}
+        currentCounts={currentCounts}
+      />
     </>
   );
 }

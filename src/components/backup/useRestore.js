@@ -1,19 +1,27 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { useSubmit } from '../../hooks/useSubmit';
 import { replaceRecords, runService } from '../../store/serviceThunk';
+import { selectIsOnboarded } from '../../store/sessionSlice';
 import { useToast } from '../ui/ToastProvider';
 
 function discardFile(file) {
   return runService((services) => services.restore.discardFile(file));
 }
 
+/** dismissTo unwinds one stack, so this screen of the root stack is closed before the main one. */
+function openHome(hasMainStack) {
+  if (hasMainStack && router.canGoBack()) router.back();
+  router.dismissTo('/');
+}
+
 /** backup is the chosen file, { uri, name }, with what the inspection found in it; or null. */
 export function useRestore() {
   const dispatch = useDispatch();
+  const wasOnboarded = useSelector(selectIsOnboarded);
   const showToast = useToast();
   const inspectionTask = useCancellableTask();
   const restoreTask = useCancellableTask();
@@ -48,7 +56,7 @@ export function useRestore() {
       const { error } = await dispatch(replaceRecords(applyBackup, { isOnboarded: true }));
       if (!error) {
         showToast('Your records are restored');
-        router.dismissTo('/');
+        openHome(wasOnboarded);
       } else if (error.code !== 'CANCELLED') {
         setErrorMessage(error.userMessage);
       }

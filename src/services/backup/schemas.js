@@ -142,7 +142,9 @@ export function parseManifest(value) {
   return parseValue(MANIFEST_SCHEMA, value, MANIFEST_PATH);
 }
 
+/** Returns value itself, as valibot's copy would reorder the keys of a stored stateRule. */
 export function parseRecordPage(value, { tableName, path, recordCount }) {
   const schema = v.pipe(v.array(RECORD_SCHEMAS[tableName]), v.length(recordCount));
-  return parseValue(schema, value, path);
+  parseValue(schema, value, path);
+  return value;
 }
