@@ -143,7 +143,9 @@ test('refuses a last day before the first day and keeps the date', async () => {
   await press('Finish setup');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/can’t be before the first day/);
-  expect(screen.getByRole('button', { name: 'Last day, Jun 1, 2026' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Last day of the year, Jun 1, 2026' }),
+  ).toBeOnTheScreen();
 });
 
 test('Android Back returns to the previous step with its text', async () => {

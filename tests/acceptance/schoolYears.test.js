@@ -73,7 +73,9 @@ test('refuses an overlap, names the other year and keeps the date', async () => 
   await press('Save school year');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/These dates overlap 2026–27/);
-  expect(screen.getByRole('button', { name: 'Last day, Jul 1, 2026' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Last day of the year, Jul 1, 2026' }),
+  ).toBeOnTheScreen();
 });
 
 test('keeps the dates when the parent declines to exclude lessons', async () => {

@@ -9,13 +9,13 @@ export function DateRangeFields({ form }) {
   return (
     <Column gap="lg" onLayout={form.trackFields(['startDate', 'endDate'])}>
       <DateField
-        label="First day"
+        label="First day of the year"
         date={startDate}
         error={form.errors.startDate}
         onChange={(date) => changeRange({ startDate: date })}
       />
       <DateField
-        label="Last day"
+        label="Last day of the year"
         date={endDate}
         error={form.errors.endDate}
         onChange={(date) => changeRange({ endDate: date })}

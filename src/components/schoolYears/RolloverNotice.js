@@ -38,8 +38,8 @@ function RolloverCard({ activeYear, nextYear, isRefreshing }) {
   });
 
   const effect = nextYear.id
-    ? `Each student moves up a grade, and ${nextYear.label} keeps the target it already has.`
-    : 'Your targets carry over and each student moves up a grade.';
+    ? `Each student moves up a grade, stopping at 12. ${nextYear.label} keeps any target and grades you gave it.`
+    : 'Your targets carry over and each student moves up a grade, stopping at 12.';
   return (
     <MessageTile
       icon="school"

@@ -1,40 +1,14 @@
 import { chooseState, enterStudent } from '../support/onboarding';
 import { pickDate, pressButton } from '../support/preview';
+import { failQueries, suspendQueries } from '../support/queryFaults';
 
 const AFTER_YEAR_END = '2027-07-01T09:00:00';
+const SMALL_FAMILY = { schoolDayCount: 10, photoLessonCount: 0 };
 
 async function openTargetStep(page, stateName) {
   await enterStudent(page, 'Ada');
   await chooseState(page, stateName);
 }
-
-/** Makes every read of the enrollments table fail. */
-function failEnrollmentReads(device) {
-  const { openDatabase } = device;
-  device.openDatabase = async () => {
-    const connection = await openDatabase();
-    const getAll = connection.getAllAsync.bind(connection);
-    connection.getAllAsync = (sql, parameters) =>
-      sql.includes('FROM enrollments')
-        ? Promise.reject(new Error('disk I/O error'))
-        : getAll(sql, parameters);
-    return connection;
-  };
-}
-
-/** Leaves every read of the enrollments table pending. */
-function suspendEnrollmentReads(device) {
-  const { openDatabase } = device;
-  device.openDatabase = async () => {
-    const connection = await openDatabase();
-    const getAll = connection.getAllAsync.bind(connection);
-    connection.getAllAsync = (sql, parameters) =>
-      sql.includes('FROM enrollments') ? new Promise(() => {}) : getAll(sql, parameters);
-    return connection;
-  };
-}
-
-const SMALL_FAMILY = { schoolDayCount: 10, photoLessonCount: 0 };
 
 export const scenes = [
   { name: 'onboarding-welcome', dataset: 'empty' },
@@ -99,7 +73,7 @@ export const scenes = [
     name: 'students-error',
     path: '/students',
     dataset: 'newFamily',
-    configureDevice: failEnrollmentReads,
+    configureDevice: failQueries('FROM enrollments'),
   },
   {
     name: 'student-new',
@@ -130,6 +104,16 @@ export const scenes = [
     datasetOverrides: { schoolDayCount: 0 },
   },
   {
+    name: 'subjects-hidden',
+    path: '/subjects',
+    dataset: 'newFamily',
+    async prepare(page) {
+      await pressButton(page, 'Music');
+      await pressButton(page, 'Hide subject');
+      await page.getByRole('heading', { name: 'Hidden' }).waitFor();
+    },
+  },
+  {
     name: 'subject-edit',
     path: '/subjects',
     dataset: 'newFamily',
@@ -151,7 +135,7 @@ export const scenes = [
     path: '/target',
     dataset: 'newFamily',
     isLoading: true,
-    configureDevice: suspendEnrollmentReads,
+    configureDevice: suspendQueries('FROM enrollments'),
   },
   {
     name: 'school-years-rollover',
@@ -162,6 +146,18 @@ export const scenes = [
       await page.addInitScript(`globalThis.previewOptions.now = '${AFTER_YEAR_END}'`);
       await page.reload();
       await page.getByRole('button', { name: 'Start 2027–28' }).waitFor();
+    },
+  },
+  { name: 'school-year-new', path: '/school-years/new', dataset: 'newFamily' },
+  {
+    name: 'school-year-excluded-lessons',
+    path: '/school-years',
+    datasetOverrides: SMALL_FAMILY,
+    async prepare(page) {
+      await pressButton(page, /^2026–27/);
+      await pressButton(page, /^Last day/);
+      await pickDate(page, '2027-01-15');
+      await pressButton(page, 'Save school year');
     },
   },
   {
