@@ -23,12 +23,10 @@ export function saveAbsences(connection, absences) {
   return insertRows(connection, TABLE, absences);
 }
 
-/** Deletes the absences of studentIds in a date range and returns how many rows that was. */
 export async function deleteAbsences(connection, { studentIds, startDate, endDate }) {
-  const { changes } = await connection.runAsync(
+  await connection.runAsync(
     `DELETE FROM absences
      WHERE date BETWEEN ? AND ? AND studentId IN (SELECT value FROM json_each(?))`,
     [startDate, endDate, JSON.stringify(studentIds)],
   );
-  return changes;
 }

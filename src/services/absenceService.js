@@ -24,13 +24,10 @@ export function createAbsenceService({ database }) {
       });
     },
 
-    /** Removes the marks of studentIds from startDate to endDate. Returns { removedCount }. */
+    /** Removes the marks of studentIds from startDate to endDate. */
     async remove(range) {
       assertValid(getAbsenceRangeErrors(range));
-      const removedCount = await database.transact((connection) =>
-        deleteAbsences(connection, range),
-      );
-      return { removedCount };
+      await database.transact((connection) => deleteAbsences(connection, range));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { relaunchApp, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { buildDailyLessons } from '../support/schoolDays';
 import { createTestContext, logLessons } from '../support/testContext';
 
@@ -29,10 +29,9 @@ test('after a January start gives the weekly hours, but no week of more than 7 d
 test('states the shortfall of a finished year instead of a pace', async () => {
   const context = await createTestContext();
   await logLessons(context, buildDailyLessons(TEN_DAYS_TO_TODAY));
-  await renderApp(context);
-
   context.device.clock.setNow('2027-07-05T09:00:00');
-  await relaunchApp(context);
+
+  await renderApp(context);
 
   expect(screen.getByText('The year ended 170 days short')).toBeOnTheScreen();
   expect(screen.queryByText(/to go|on pace|a week/)).toBeNull();

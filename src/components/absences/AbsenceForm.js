@@ -1,15 +1,17 @@
-import { useState } from 'react';
-
 import { ABSENCE_LABELS } from '../../domain/absences';
 import { countDaysBetween } from '../../domain/dates';
 import { formatCount } from '../../domain/text';
+import { useFormState } from '../../hooks/useFormState';
+import { useListAbsencesQuery } from '../../store/endpoints/absences';
 import { StudentField } from '../students/StudentField';
-import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
+import { DeleteRow } from '../ui/DeleteRow';
 import { Field } from '../ui/Field';
 import { Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
+import { SaveFooter } from '../ui/SaveFooter';
 import { Screen } from '../ui/Screen';
 import { ABSENCE_APPEARANCES } from './absenceAppearances';
 import { useSaveAbsences } from './useSaveAbsences';
@@ -19,15 +21,21 @@ function getMarkLabel({ startDate, endDate }) {
   return dayCount > 0 ? `Mark ${formatCount(dayCount, 'day')} off` : 'Mark days off';
 }
 
-export function AbsenceForm({ students, initialValues }) {
-  const [values, setValues] = useState(initialValues);
-  const [hasChanges, setHasChanges] = useState(false);
-  const { errors, saveError, isSaving, mark, remove } = useSaveAbsences(values, hasChanges);
+/** Shown only when one of the chosen students has a day off on the chosen dates. */
+function RemoveAbsencesRow({ values: { studentIds, startDate, endDate }, onPress }) {
+  const { data: absences = [] } = useListAbsencesQuery({ startDate, endDate });
+  if (!absences.some(({ studentId }) => studentIds.includes(studentId))) return null;
+  return (
+    <ListCard>
+      <DeleteRow title="Remove days off on these dates" onPress={onPress} />
+    </ListCard>
+  );
+}
 
-  function changeValues(changes) {
-    setValues({ ...values, ...changes });
-    setHasChanges(true);
-  }
+export function AbsenceForm({ students, initialValues }) {
+  const form = useFormState(initialValues);
+  const { values, errors, saveError, changeValues, scrollRef, trackFields } = form;
+  const { isSaving, mark, remove } = useSaveAbsences(form);
 
   function changeStartDate(startDate) {
     const movesEndDate = values.startDate === values.endDate || startDate > values.endDate;
@@ -35,20 +43,17 @@ export function AbsenceForm({ students, initialValues }) {
   }
 
   const footer = (
-    <>
-      {saveError && <Notice tone="error" title="Nothing was changed" message={saveError} />}
-      <Button label={getMarkLabel(values)} isLoading={isSaving} onPress={mark} />
-    </>
+    <SaveFooter label={getMarkLabel(values)} error={saveError} isSaving={isSaving} onSave={mark} />
   );
   return (
-    <Screen title="Days off" leadingButton="close" footer={footer}>
+    <Screen title="Days off" leadingButton="close" footer={footer} scrollRef={scrollRef}>
       <StudentField
         students={students}
         selectedIds={values.studentIds}
         error={errors.studentIds}
         onChange={(studentIds) => changeValues({ studentIds })}
       />
-      <Field label="Why" error={errors.reason}>
+      <Field label="Why" error={errors.reason} onLayout={trackFields(['reason'])}>
         <Row wrap>
           {Object.entries(ABSENCE_LABELS).map(([reason, label]) => (
             <Chip
@@ -68,10 +73,11 @@ export function AbsenceForm({ students, initialValues }) {
         date={values.endDate}
         minimumDate={values.startDate}
         error={errors.endDate}
+        onLayout={trackFields(['endDate'])}
         onChange={(endDate) => changeValues({ endDate })}
       />
       <Notice message="Days off show in Calendar and on the attendance report. They change no totals, and a day with a lesson stays a school day." />
-      <Button label="Remove days off on these dates" variant="plainDanger" onPress={remove} />
+      <RemoveAbsencesRow values={values} onPress={remove} />
     </Screen>
   );
 }

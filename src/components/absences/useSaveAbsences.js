@@ -1,6 +1,3 @@
-import { useState } from 'react';
-
-import { getAbsenceErrors } from '../../domain/absences';
 import { formatCount } from '../../domain/text';
 import { useDevice } from '../../hooks/useDevice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -13,37 +10,25 @@ function describeMark({ schoolDayCount }) {
   return `Marked off, except where there are lessons (${formatCount(schoolDayCount, 'day')})`;
 }
 
-function describeRemoval({ removedCount }) {
-  return removedCount === 0 ? 'Those dates had no days off' : 'Days off removed';
-}
-
-/** Marks or unmarks the days in values and leaves; asks before leaving with unsaved changes. */
-export function useSaveAbsences(values, hasChanges) {
+/** Marks or unmarks the days in a useFormState form; asks before leaving with unsaved changes. */
+export function useSaveAbsences(form) {
   const { haptics } = useDevice();
   const showToast = useToast();
-  const leave = useDiscardGuard(hasChanges);
+  const leave = useDiscardGuard(form.hasChanges);
   const [markAbsences] = useMarkAbsencesMutation();
   const [removeAbsences] = useRemoveAbsencesMutation();
-  const [failure, setFailure] = useState(null);
 
   const [submit, isSaving] = useSubmit(async (mutate, describeResult) => {
-    const { data, error } = await mutate(values);
-    setFailure(error ?? null);
-    if (error) return;
+    const { data, error } = await mutate(form.values);
+    if (error) return form.showError(error);
     haptics.notifySuccess();
     showToast(describeResult(data));
     leave();
   });
 
-  // After a refusal, each message follows its field as the parent corrects it.
-  const errors = Object.entries(getAbsenceErrors(values)).filter(
-    ([fieldName]) => failure?.fieldErrors?.[fieldName],
-  );
   return {
-    errors: Object.fromEntries(errors),
-    saveError: failure && !failure.fieldErrors ? failure.userMessage : null,
     isSaving,
     mark: () => submit(markAbsences, describeMark),
-    remove: () => submit(removeAbsences, describeRemoval),
+    remove: () => submit(removeAbsences, () => 'Days off removed'),
   };
 }

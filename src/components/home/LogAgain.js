@@ -21,6 +21,14 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const MAX_NAMES_LENGTH = 32;
+
+/** Long names are cut off, so the count comes first to tell one group from another. */
+function describeStudents(students, names) {
+  const isCutOff = students.length > 1 && names.length > MAX_NAMES_LENGTH;
+  return isCutOff ? `${students.length} students: ${names}` : names;
+}
+
 function SuggestionChip({ lesson, showsStudents, onPress }) {
   const styles = useStyles();
   const { subject, hours, students } = lesson;
@@ -38,7 +46,7 @@ function SuggestionChip({ lesson, showsStudents, onPress }) {
         </Text>
         {showsStudents && (
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.names}>
-            {names}
+            {describeStudents(students, names)}
           </Text>
         )}
       </View>

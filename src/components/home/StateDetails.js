@@ -2,11 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { formatTotalHours } from '../../domain/hours';
 import { countFullDays, getProgressRatio } from '../../domain/progress';
-import { LEGAL_DISCLAIMER } from '../../domain/targets';
+import { formatRequirement, LEGAL_DISCLAIMER } from '../../domain/targets';
 import { formatCount, formatNumber } from '../../domain/text';
 import { BarRow } from '../ui/BarRow';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
+import { Footnote } from '../ui/Footnote';
 import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -18,7 +19,7 @@ const CORE_MEASURES = [
 
 function describeEitherRule({ student, progress: { requirement } }) {
   if (!student) return 'Days or hours: either one meets a student’s target.';
-  return `${requirement.days} days or ${formatNumber(requirement.hours)} hours: either one meets the target.`;
+  return `${formatRequirement(requirement)}: either one meets the target.`;
 }
 
 function describeShortDays({ student, totals, requirement, isReached }) {
@@ -94,9 +95,7 @@ export function StateDetails({ view }) {
         {progressesWithCore.map((each) => (
           <CoreHours key={each.student.id} studentProgress={each} showsName={!view.student} />
         ))}
-        <Text variant="caption" color="textSecondary">
-          {LEGAL_DISCLAIMER}
-        </Text>
+        <Footnote>{LEGAL_DISCLAIMER}</Footnote>
       </Card>
     </Section>
   );

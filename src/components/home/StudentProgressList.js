@@ -29,7 +29,7 @@ function describeHours(totals, { hours }) {
 function MeasureColumn({ total, required, text, accent }) {
   const styles = useStyles();
   return (
-    <Column gap="xs" style={styles.fill}>
+    <Column gap="xs" style={[styles.fill, required === null && styles.withoutBar]}>
       {required !== null && (
         <ProgressBar ratio={getProgressRatio(total, required)} accent={accent} height={6} />
       )}
@@ -117,5 +117,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   header: { justifyContent: 'space-between' },
   name: { maxWidth: '100%' },
+  withoutBar: { alignSelf: 'flex-end' },
   measures: { alignItems: 'flex-start' },
 }));

@@ -39,7 +39,7 @@ function describeStudentMeasure(name, { progress, schoolYear }, today) {
   const { totals, requirement, isReached } = progress;
   const measure = listMeasures(totals, requirement).find((each) => each.name === name);
   if (!measure) return `No target for ${name} this year`;
-  if (measure.total >= measure.required) return `All the ${name} are in`;
+  if (measure.total >= measure.required) return `Enough ${name} for the year`;
   if (isReached) return `Not needed: the ${name === 'days' ? 'hours' : 'days'} meet the target`;
 
   const remainder = describeRemainder(measure, totals);

@@ -26,6 +26,7 @@ export function SchoolYearPill() {
       <Chip
         label={viewedYear.label}
         aria-label={`School year, ${viewedYear.label}`}
+        isCompact
         trailingIcon="chevron-down"
         isSelected={!viewedYear.isActive}
         onPress={() => setIsPickerOpen(true)}

@@ -7,7 +7,7 @@ export function selectStudent(page, name) {
 function scrollToHeading(page, name) {
   return page
     .getByRole('heading', { name })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+    .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
 }
 
 function stallTotals(device) {
@@ -43,7 +43,7 @@ export const scenes = [
   {
     name: 'home-crowded',
     dataset: 'crowded',
-    prepare: (page) => scrollToHeading(page, 'By student'),
+    prepare: (page) => scrollToHeading(page, 'Log again'),
   },
   {
     name: 'home-no-target',
