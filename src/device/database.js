@@ -1,11 +1,16 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 // Android closes a native handle when its wrapper is collected, so each one is held for good.
-const connections = new Map();
+const connectionPromises = new Map();
 
-export async function openDatabase(fileName) {
-  if (!connections.has(fileName)) {
-    connections.set(fileName, await openDatabaseAsync(fileName, { useNewConnection: true }));
+/** Every call for fileName shares one connection. After a failure, the next call opens it anew. */
+export function openDatabase(fileName) {
+  if (!connectionPromises.has(fileName)) {
+    const promise = openDatabaseAsync(fileName, { useNewConnection: true }).catch((error) => {
+      connectionPromises.delete(fileName);
+      throw error;
+    });
+    connectionPromises.set(fileName, promise);
   }
-  return connections.get(fileName);
+  return connectionPromises.get(fileName);
 }

@@ -1,14 +1,21 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+/** Paths.join leaves these characters unescaped, and Android's java.net.URI rejects them. */
+const ILLEGAL_URI_CHARACTERS = /[[\]^|]/g;
+
+function resolveUri(directory, relativePath) {
+  return Paths.join(directory, relativePath).replace(ILLEGAL_URI_CHARACTERS, encodeURIComponent);
+}
+
 function createParentDirectory(uri) {
   new File(uri).parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
 /** File access by absolute URI. Writing creates parent directories and replaces an existing file. */
 export const files = {
-  resolveDocument: (relativePath) => Paths.join(Paths.document, relativePath),
+  resolveDocument: (relativePath) => resolveUri(Paths.document, relativePath),
 
-  resolveCache: (relativePath) => Paths.join(Paths.cache, relativePath),
+  resolveCache: (relativePath) => resolveUri(Paths.cache, relativePath),
 
   /** Returns null when the system does not report it. */
   getAvailableBytes: async () => Paths.availableDiskSpace ?? null,
