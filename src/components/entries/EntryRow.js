@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatExactHours } from '../../domain/hours';
 import { formatCount } from '../../domain/text';
@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const NOTES_PREVIEW_LENGTH = 80;
+const LARGE_FONT_SCALE = 1.3;
 
 /** Shortens notes to one line, by code point so that no surrogate pair is split. */
 function getNotesPreview(notes) {
@@ -19,6 +20,7 @@ function getNotesPreview(notes) {
 /** A lesson in a list, which opens Entry Detail. context, such as a name or a date, precedes the notes. */
 export function EntryRow({ entry, context }) {
   const styles = useStyles();
+  const subtitleLineCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 3 : 1;
   const { subject, photos } = entry;
   const notesPreview = getNotesPreview(entry.notes);
   const subtitle = [context, notesPreview].filter(Boolean).join(' · ');
@@ -37,17 +39,20 @@ export function EntryRow({ entry, context }) {
     >
       <SubjectIcon subject={subject} />
       <View style={styles.titles}>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {subject.name}
-        </Text>
+        <Text variant="bodyStrong">{subject.name}</Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
       </View>
       {photos.length > 0 && <PhotoThumbnail photo={photos[0]} size={36} />}
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="bodyStrong"
+        align="right"
+        maxFontSizeMultiplier={1.5}
+        style={photos.length > 0 && styles.hoursBesidePhoto}
+      >
         {formatExactHours(entry.hours)} h
       </Text>
     </Touchable>
@@ -65,4 +70,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.surfaceMuted },
   titles: { flex: 1, gap: 2 },
+  // The width of "0.75 h", which lines up the thumbnails of adjacent rows.
+  hoursBesidePhoto: { minWidth: 46, marginLeft: -SPACING.xs },
 }));

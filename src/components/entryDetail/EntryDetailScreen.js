@@ -21,7 +21,8 @@ import { EntryDetails } from './EntryDetails';
 const SKELETON_HEIGHTS = [84, 164, 76];
 
 function getDeletePrompt({ student, subject, date, photos }) {
-  const photoPhrase = photos.length > 0 ? `, with its ${formatCount(photos.length, 'photo')}` : '';
+  const photoPhrase =
+    photos.length > 0 ? `, along with ${formatCount(photos.length, 'photo')}` : '';
   return {
     title: 'Delete this lesson?',
     message:

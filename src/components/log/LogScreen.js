@@ -36,6 +36,8 @@ export function LogScreen() {
   const hasError = queries.some((query) => query.isError);
   const hasEntries = pagesQuery.data?.pages[0].entries.length > 0;
   const isSearchOpen = filters.searchText !== null;
+  // The form preselects from the loaded students.
+  const areStudentsLoaded = filters.students.length > 0;
   const openForm = () => openNewEntry({ studentIds: student ? [student.id] : undefined });
 
   function loadNextPage() {
@@ -52,7 +54,7 @@ export function LogScreen() {
         />
       }
       toolbar={entryFilter && <LogToolbar filters={filters} />}
-      floatingButton={<FloatingButton label="New lesson" onPress={openForm} />}
+      floatingButton={areStudentsLoaded && <FloatingButton label="New lesson" onPress={openForm} />}
       isScrollable={false}
     >
       {hasEntries && !hasError ? (

@@ -26,14 +26,23 @@ function EntryCheckRow({ entry, isChecked, onChange }) {
   );
 }
 
-/** The first row checks or unchecks all of the student's lessons. */
+/** The first row includes or leaves out the student; including skips what is already logged. */
 function StudentChecklist({ entries, checkedIds, onChange }) {
   const styles = useStyles();
   const [{ student }] = entries;
-  const entryIds = entries.map(({ id }) => id);
   const checkedEntries = entries.filter(({ id }) => checkedIds.includes(id));
   const checkedHours = formatExactHours(sumBy(checkedEntries, (entry) => entry.hours));
-  const areAllChecked = checkedEntries.length === entries.length;
+  const isIncluded = checkedEntries.length > 0;
+
+  function toggleStudent() {
+    const newEntries = entries.filter((entry) => !entry.isAlreadyLogged);
+    const affectedEntries = isIncluded || newEntries.length === 0 ? entries : newEntries;
+    onChange(
+      affectedEntries.map(({ id }) => id),
+      !isIncluded,
+    );
+  }
+
   return (
     <ListCard>
       <View style={styles.studentRow}>
@@ -41,8 +50,8 @@ function StudentChecklist({ entries, checkedIds, onChange }) {
           leading={<Avatar student={student} />}
           title={student.name}
           subtitle={`${checkedEntries.length} of ${formatCount(entries.length, 'lesson')} · ${checkedHours} h`}
-          isChecked={areAllChecked}
-          onPress={() => onChange(entryIds, !areAllChecked)}
+          isChecked={isIncluded}
+          onPress={toggleStudent}
         />
       </View>
       {entries.map((entry) => (

@@ -1,20 +1,43 @@
-import { formatDate } from '../../domain/dates';
+import { formatDate, formatRelativeDate } from '../../domain/dates';
 import { formatCount, formatList } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
 import { EntryDateField } from '../entryForm/EntryDateField';
 import { FreeLessonsNotice } from '../plan/FreeLessonsNotice';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { DateField } from '../ui/DateField';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { QueryBoundary } from '../ui/QueryBoundary';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
+import { SelectField } from '../ui/SelectField';
+import { useDatePicker } from '../ui/useDatePicker';
 import { RepeatChecklist } from './RepeatChecklist';
 import { useRepeatForm } from './useRepeatForm';
 
 const SKELETON_HEIGHTS = [220, 220];
+
+/** Names the weekday, as a family's schedule repeats by the week. */
+function SourceDateField({ date, onChange }) {
+  const today = useToday();
+  const label = 'Copy from';
+  const { openPicker, pickerSheet } = useDatePicker({
+    title: label,
+    date,
+    maximumDate: today,
+    onChange,
+  });
+  return (
+    <SelectField
+      label={label}
+      icon="calendar-outline"
+      value={formatRelativeDate(date, today)}
+      onPress={openPicker}
+    >
+      {pickerSheet}
+    </SelectField>
+  );
+}
 
 function ExclusionNotice({ students, reason }) {
   if (students.length === 0) return null;
@@ -77,7 +100,6 @@ function SaveButton({ form }) {
 }
 
 export function RepeatScreen({ initialSourceDate }) {
-  const today = useToday();
   const form = useRepeatForm(initialSourceDate);
   const hasEntries = form.checklist?.entries.length > 0;
   return (
@@ -87,12 +109,7 @@ export function RepeatScreen({ initialSourceDate }) {
       footer={hasEntries && <SaveButton form={form} />}
     >
       <FreeLessonsNotice />
-      <DateField
-        label="Copy from"
-        date={form.sourceDate}
-        maximumDate={today}
-        onChange={form.setSourceDate}
-      />
+      <SourceDateField date={form.sourceDate} onChange={form.setSourceDate} />
       <EntryDateField
         label="Copy to"
         date={form.date}

@@ -1,27 +1,11 @@
+import { openFirstLesson, openLessonWithPhotos } from '../support/log';
 import { pickDate, pressButton } from '../support/preview';
-import { attachPhotos } from './entryForm';
 
 const REPEAT_PATH = '/repeat?sourceDate=2027-01-20';
-
-function openFirstLesson(page, name = /hours?/) {
-  return page.getByRole('group', { name: 'Lessons' }).getByRole('button', { name }).first().click();
-}
 
 async function search(page, text) {
   await pressButton(page, 'Search');
   await page.getByLabel('Search notes').fill(text);
-}
-
-/** Logs a lesson with three photos from an empty Log, and opens it. */
-export async function openLessonWithPhotos(page) {
-  await pressButton(page, 'New lesson');
-  await page.getByRole('radio', { name: 'Science' }).click();
-  await page.getByLabel('Hours', { exact: true }).fill('1.5');
-  await page.getByLabel('Notes').fill('Pond water slides. Drew three organisms and labeled them.');
-  await attachPhotos(page, ['science.jpg', 'art.jpg', 'math.jpg']);
-  await pressButton(page, 'Save lesson');
-  await openFirstLesson(page);
-  await page.getByText('Lesson saved').waitFor({ state: 'hidden' });
 }
 
 function hidePhotoFiles(device) {
