@@ -29,6 +29,7 @@ function FieldFilter({ rowsByField, selectedField, onSelect }) {
         <Chip
           key={field}
           role="radio"
+          isCompact
           label={`${FIELD_LABELS[field]} (${formatNumber(rows.length)})`}
           isSelected={field === selectedField}
           onPress={() => onSelect(field)}

@@ -27,7 +27,7 @@ async function chooseFile(page, content, name = 'School log 2025-26.csv') {
   await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
-async function showPreview(page, content) {
+export async function showPreview(page, content) {
   await chooseFile(page, content);
   await pressButton(page, 'Preview import');
 }
