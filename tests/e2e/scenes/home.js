@@ -1,4 +1,7 @@
 import { pressButton } from '../support/preview';
+import { failQueries, suspendQueries } from '../support/queryFaults';
+
+const TOTALS_SQL = 'AS coreHours';
 
 export function selectStudent(page, name) {
   return page.getByRole('radio', { name, exact: true }).click();
@@ -10,36 +13,17 @@ function scrollToHeading(page, name) {
     .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
 }
 
-function stallTotals(device) {
-  const { openDatabase } = device;
-  device.openDatabase = async () => {
-    const connection = await openDatabase();
-    const getAllAsync = connection.getAllAsync.bind(connection);
-    connection.getAllAsync = (sql, ...parameters) =>
-      sql.includes('AS coreHours') ? new Promise(() => {}) : getAllAsync(sql, ...parameters);
-    return connection;
-  };
-}
-
-function failTotals(device) {
-  const { openDatabase } = device;
-  device.openDatabase = async () => {
-    const connection = await openDatabase();
-    const getAllAsync = connection.getAllAsync.bind(connection);
-    connection.getAllAsync = async (sql, ...parameters) => {
-      if (sql.includes('AS coreHours')) throw new Error('disk I/O error');
-      return getAllAsync(sql, ...parameters);
-    };
-    return connection;
-  };
-}
-
 export const scenes = [
   { name: 'home-all' },
   { name: 'home-student', prepare: (page) => selectStudent(page, 'Ada') },
   { name: 'home-empty', dataset: 'newFamily' },
-  { name: 'home-loading', dataset: 'newFamily', isLoading: true, configureDevice: stallTotals },
-  { name: 'home-error', dataset: 'newFamily', configureDevice: failTotals },
+  {
+    name: 'home-loading',
+    dataset: 'newFamily',
+    isLoading: true,
+    configureDevice: suspendQueries(TOTALS_SQL),
+  },
+  { name: 'home-error', dataset: 'newFamily', configureDevice: failQueries(TOTALS_SQL) },
   {
     name: 'home-crowded',
     dataset: 'crowded',
