@@ -33,9 +33,9 @@ function HomeContent({ view, suggestions }) {
       {!hasLessons && (
         <NoLessons view={view} isFirstLesson={!suggestions.hasEntries} canLog={isCurrentYear} />
       )}
+      <BackupReminder />
       {!student && <StudentProgressList view={view} />}
       <StateDetails view={view} />
-      <BackupReminder />
       {hasLessons && <RecentLessons filter={view.entryFilter} showsStudents={!student} />}
     </>
   );
