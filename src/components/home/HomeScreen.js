@@ -44,18 +44,22 @@ function HomeContent({ view, suggestions }) {
 export function HomeScreen() {
   const today = useToday();
   const { openNewEntry } = useEntryForm();
-  const { selectedStudent } = useStudents();
+  const { query: studentsQuery, selectedStudent } = useStudents();
   const { queries, view } = useViewedProgress();
   const suggestionsQuery = useGetSuggestionsQuery({
     studentId: selectedStudent?.id ?? null,
     today,
   });
+  // The form preselects a student, so it cannot open before the students have loaded.
+  const floatingButton = studentsQuery.data && (
+    <FloatingButton label="New lesson" onPress={() => openNewEntry()} />
+  );
   return (
     <TabScreen
       title="Home"
       action={<SchoolYearPill />}
       toolbar={<StudentSwitcher />}
-      floatingButton={<FloatingButton label="New lesson" onPress={() => openNewEntry()} />}
+      floatingButton={floatingButton}
     >
       <TimerBanner />
       <RolloverNotice />
