@@ -2,11 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFamilyContext } from '../support/backups';
 import { silenceWarnings } from '../support/failures';
-import { press, relaunchApp, renderApp } from '../support/renderApp';
+import { backgroundApp, press, relaunchApp, renderApp, settleApp } from '../support/renderApp';
 import { createTestContext, logLessons } from '../support/testContext';
 
-async function openBackupScreen() {
-  const context = await createFamilyContext({ settings: { entitlement: 'free' } });
+async function openBackupScreen(settings = { entitlement: 'free' }) {
+  const context = await createFamilyContext({ settings });
   const shareFile = jest.spyOn(context.device.sharing, 'shareFile');
   await renderApp(context, '/backup');
   return { ...context, shareFile };
@@ -15,6 +15,13 @@ async function openBackupScreen() {
 async function makeBackup() {
   await press('Back up now');
   await screen.findByText('Did you save the backup?');
+}
+
+/** Holds a backup at its check for free space, and returns the function that resumes it. */
+function suspendBackup({ device }) {
+  let resumeBackup;
+  device.files.getAvailableBytes = () => new Promise((resolve) => (resumeBackup = resolve));
+  return () => resumeBackup(null);
 }
 
 describe('Back up and restore', () => {
@@ -72,16 +79,36 @@ describe('Back up and restore', () => {
   });
 
   test('shares nothing after Cancel', async () => {
-    const { device, shareFile } = await openBackupScreen();
-    let resumeBackup;
-    device.files.getAvailableBytes = () => new Promise((resolve) => (resumeBackup = resolve));
+    const { shareFile, ...context } = await openBackupScreen();
+    const resumeBackup = suspendBackup(context);
     await press('Back up now');
 
     await press('Cancel');
-    resumeBackup(null);
+    resumeBackup();
 
     await waitFor(() => expect(screen.queryByText('Making your backup')).toBeNull());
     expect(shareFile).not.toHaveBeenCalled();
+  });
+
+  test('shares a backup that finishes behind the lock only after unlocking', async () => {
+    const { shareFile, ...context } = await openBackupScreen({
+      entitlement: 'lifetime',
+      lockEnabled: true,
+    });
+    const resumeBackup = suspendBackup(context);
+    await press('Back up now');
+    jest.spyOn(context.device.authentication, 'authenticate').mockResolvedValueOnce(false);
+    await backgroundApp(context, 61_000);
+    resumeBackup();
+    await waitFor(() =>
+      expect(screen.queryByText('Making your backup', { includeHiddenElements: true })).toBeNull(),
+    );
+    await settleApp();
+    expect(shareFile).not.toHaveBeenCalled();
+
+    await press('Try again');
+
+    expect(shareFile).toHaveBeenCalledTimes(1);
   });
 
   test('names low storage as the cause of a failure', async () => {

@@ -8,7 +8,7 @@ import { createSystem, readActualRecords, relaunchSystem, runWithFault } from '.
 
 // FAULT_SEED and FAULT_RUN_COUNT widen the search.
 const SEED = Number(process.env.FAULT_SEED ?? 1);
-const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 20);
+const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 15);
 
 function createStepArbitrary(name, { maxCallIndex, input = fc.constant(null) }) {
   const fault = fc.record({

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useWaitUntilUncovered } from '../../hooks/useWaitUntilUncovered';
 import {
   useConfirmBackupSavedMutation,
   useShareBackupMutation,
@@ -12,12 +13,14 @@ import { useToast } from '../ui/ToastProvider';
 export function useBackup() {
   const showToast = useToast();
   const task = useCancellableTask();
+  const waitUntilUncovered = useWaitUntilUncovered();
   const [shareBackup] = useShareBackupMutation();
   const [confirmBackupSaved] = useConfirmBackupSavedMutation();
   const [sharedBackup, setSharedBackup] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
 
   async function openShareSheet(backup) {
+    await waitUntilUncovered();
     const { error } = await shareBackup(backup);
     setSharedBackup(error ? null : backup);
     if (error) setErrorMessage('The share sheet didn’t open. Try again.');
