@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { screen } from '@testing-library/react-native';
 
-import { silenceWarnings } from '../support/failures';
+import { failNextStatement, silenceWarnings } from '../support/failures';
 import { createDraftPhoto } from '../support/photos';
 import {
   backgroundApp,
@@ -196,6 +196,7 @@ describe('outcomes', () => {
     await press('Create and share');
 
     await press('Cancel');
+    expect(screen.getByText('Stopping…')).toBeOnTheScreen();
     resumePrinter();
     await waitUntilReportEnds();
 
@@ -214,6 +215,17 @@ describe('outcomes', () => {
     await waitUntilReportEnds();
 
     expect(context.shareFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('counts that fail to load can be retried', async () => {
+    silenceWarnings();
+    const context = await createReportContext();
+    failNextStatement(context, 'AS photoCount');
+    await renderApp(context, '/reports');
+
+    await press('Try again');
+
+    expect(screen.getByText('CSV · no lessons in these dates')).toBeOnTheScreen();
   });
 
   test('a share sheet that fails to open is reported', async () => {

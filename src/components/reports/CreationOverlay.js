@@ -31,7 +31,7 @@ function VolumeSheet({ files, onShare, onClose }) {
   return (
     <Sheet title="Your portfolio is ready" onClose={onClose}>
       <Text color="textSecondary">
-        It has too many photos for one file, so it comes in {files.length} volumes. Share each one.
+        It’s too large for one file, so it comes in {files.length} volumes. Share each one.
       </Text>
       <ListCard>
         {files.map((file, index) => (
@@ -53,9 +53,11 @@ function VolumeSheet({ files, onShare, onClose }) {
 
 /** Shows the progress or the outcome of useReportCreation. */
 export function CreationOverlay({ creation, onRetry }) {
-  const { progress, outcome, cancel, shareFile, clearOutcome } = creation;
+  const { progress, outcome, cancelReport, shareFile, clearOutcome } = creation;
   if (progress)
-    return <ProgressDialog title="Making your report" progress={progress} onCancel={cancel} />;
+    return (
+      <ProgressDialog title="Making your report" progress={progress} onCancel={cancelReport} />
+    );
   if (outcome?.error)
     return <FailureDialog error={outcome.error} onRetry={onRetry} onClose={clearOutcome} />;
   return (

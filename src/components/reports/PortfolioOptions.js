@@ -7,6 +7,7 @@ import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
 import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 
@@ -22,7 +23,7 @@ export function PortfolioOptions({ options: { isPhotosOnly, subjectIds }, subjec
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
   return (
-    <>
+    <Section title="Portfolio options">
       <ListCard>
         <SwitchRow
           title="Only lessons with photos"
@@ -59,6 +60,6 @@ export function PortfolioOptions({ options: { isPhotosOnly, subjectIds }, subjec
           <Button label="Done" onPress={closeSheet} />
         </Sheet>
       )}
-    </>
+    </Section>
   );
 }

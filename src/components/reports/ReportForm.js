@@ -95,7 +95,7 @@ export function ReportForm({ settings, subjects }) {
           tone="brand"
           icon="sparkles"
           title="Reports are part of the full version"
-          message="Every lesson you’ve already logged will be in them."
+          message="They include the lessons you’ve logged."
         />
       )}
       <Notice

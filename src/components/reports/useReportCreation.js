@@ -29,6 +29,7 @@ export function useReportCreation() {
   const showToast = useToast();
   const { progress, run, cancel } = useCancellableTask();
   const [outcome, setOutcome] = useState(null);
+  const [isCancelling, setIsCancelling] = useState(false);
 
   // Android rejects a second call while its share sheet is open.
   const [shareFile] = useSubmit(async (file) => {
@@ -40,6 +41,7 @@ export function useReportCreation() {
 
   async function createReport(request) {
     setOutcome(null);
+    setIsCancelling(false);
     const {
       data: files,
       error,
@@ -52,12 +54,18 @@ export function useReportCreation() {
     else await shareFile(files[0]);
   }
 
+  // A print cannot be interrupted, so the dialog stays until the current one ends.
+  function cancelReport() {
+    setIsCancelling(true);
+    cancel();
+  }
+
   return {
-    progress,
+    progress: progress && isCancelling ? { ...progress, label: 'Stopping…' } : progress,
     outcome,
     createReport,
     shareFile,
-    cancel,
+    cancelReport,
     clearOutcome: () => setOutcome(null),
   };
 }
