@@ -1,3 +1,4 @@
+import { formatFileSize } from '../../domain/backups';
 import { formatDateRange } from '../../domain/dates';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -7,8 +8,6 @@ import { ListRow } from '../ui/ListRow';
 import { ProgressDialog } from '../ui/ProgressDialog';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-
-const BYTES_PER_MEGABYTE = 1000 * 1000;
 
 function FailureDialog({ error, onRetry, onClose }) {
   if (error.code === 'EMPTY_REPORT') {
@@ -38,7 +37,7 @@ function VolumeSheet({ files, onShare, onClose }) {
           <ListRow
             key={file.uri}
             title={`Share volume ${index + 1}`}
-            subtitle={`${formatDateRange(file.range)} · ${(file.byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB`}
+            subtitle={`${formatDateRange(file.range)} · ${formatFileSize(file.byteCount)}`}
             icon="images"
             accent="violet"
             trailing={<Icon name="share-outline" accent="blue" />}

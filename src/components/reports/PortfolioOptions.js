@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { toggleItem } from '../../domain/collections';
 import { formatCount } from '../../domain/text';
-import { SubjectIcon } from '../subjects/SubjectIcon';
+import { ALL_SUBJECTS, toSubjectOption } from '../entries/filterOptions';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
@@ -11,10 +11,8 @@ import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 
-const ALL_LABEL = 'All subjects';
-
 function describeSubjects(subjects) {
-  if (subjects.length === 0) return ALL_LABEL;
+  if (subjects.length === 0) return ALL_SUBJECTS.title;
   return subjects.length === 1 ? subjects[0].name : formatCount(subjects.length, 'subject');
 }
 
@@ -40,20 +38,16 @@ export function PortfolioOptions({ options: { isPhotosOnly, subjectIds }, subjec
         <Sheet title="Subjects in the portfolio" onClose={closeSheet}>
           <ListCard>
             <CheckRow
-              title={ALL_LABEL}
-              icon="apps"
-              accent="slate"
+              {...ALL_SUBJECTS}
               isChecked={subjectIds.length === 0}
               onPress={() => onChange({ subjectIds: [] })}
             />
-            {subjects.map((subject) => (
+            {subjects.map(toSubjectOption).map(({ value: subjectId, ...rowProps }) => (
               <CheckRow
-                key={subject.id}
-                title={subject.name}
-                subtitle={subject.hidden ? 'Hidden' : undefined}
-                leading={<SubjectIcon subject={subject} size={32} />}
-                isChecked={subjectIds.includes(subject.id)}
-                onPress={() => onChange({ subjectIds: toggleItem(subjectIds, subject.id) })}
+                key={subjectId}
+                {...rowProps}
+                isChecked={subjectIds.includes(subjectId)}
+                onPress={() => onChange({ subjectIds: toggleItem(subjectIds, subjectId) })}
               />
             ))}
           </ListCard>

@@ -1,26 +1,11 @@
 import { useState } from 'react';
 
 import { useStudents } from '../../hooks/useStudents';
-import { Avatar } from '../ui/Avatar';
+import { ALL_STUDENTS, toStudentOption } from '../entries/filterOptions';
 import { ListRow } from '../ui/ListRow';
 import { PickerSheet } from '../ui/PickerSheet';
 
-const ALL_OPTION = {
-  value: null,
-  title: 'All students',
-  subtitle: 'Spreadsheet only',
-  icon: 'people',
-  accent: 'slate',
-};
-
-function toStudentOption(student) {
-  return {
-    value: student.id,
-    title: student.name,
-    subtitle: student.archived ? 'Archived' : undefined,
-    leading: <Avatar student={student} />,
-  };
-}
+const ALL_OPTION = { ...ALL_STUDENTS, subtitle: 'Spreadsheet only' };
 
 /** A null studentId means all students. */
 export function ReportStudentRow({ studentId, onSelect }) {

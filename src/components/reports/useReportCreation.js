@@ -1,31 +1,20 @@
 import { useState } from 'react';
-import { useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { useSubmit } from '../../hooks/useSubmit';
-import { selectIsCovered } from '../../store/lockSlice';
+import { useWaitUntilUncovered } from '../../hooks/useWaitUntilUncovered';
 import { runService } from '../../store/serviceThunk';
 import { openPaywall } from '../ui/navigation';
 import { useToast } from '../ui/ToastProvider';
-
-function waitUntilUncovered(store) {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(checkState);
-    function checkState() {
-      if (selectIsCovered(store.getState())) return;
-      unsubscribe();
-      resolve();
-    }
-    checkState();
-  });
-}
 
 /**
  * Creates a report and opens the share sheet. outcome is null, { error } after a failure, or
  * { files } while the parent shares them one at a time.
  */
 export function useReportCreation() {
-  const store = useStore();
+  const dispatch = useDispatch();
+  const waitUntilUncovered = useWaitUntilUncovered();
   const showToast = useToast();
   const { progress, run, cancel } = useCancellableTask();
   const [outcome, setOutcome] = useState(null);
@@ -33,9 +22,8 @@ export function useReportCreation() {
 
   // Android rejects a second call while its share sheet is open.
   const [shareFile] = useSubmit(async (file) => {
-    // The system draws its share sheet above the lock screen.
-    await waitUntilUncovered(store);
-    const { error } = await store.dispatch(runService((services) => services.reports.share(file)));
+    await waitUntilUncovered();
+    const { error } = await dispatch(runService((services) => services.reports.share(file)));
     if (error) showToast('Your report is made, but sharing didn’t open. Try again.', 'error');
   });
 

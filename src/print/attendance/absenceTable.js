@@ -1,10 +1,10 @@
+import { ABSENCE_LABELS } from '../../domain/absences';
 import { addDaysToDate, formatDate, formatDateRange } from '../../domain/dates';
 import { partitionItems } from '../../domain/partition';
 import { renderSection } from '../frame';
 import { html } from '../html';
 
 const MAX_ROW_COUNT = 30;
-const REASON_LABELS = { sick: 'Sick', holiday: 'Holiday' };
 
 /** True when the absences fall on consecutive dates for one reason. */
 function isConsecutive(absences) {
@@ -22,7 +22,7 @@ function renderRow(absences) {
     <td>
       ${startDate === endDate ? formatDate(startDate) : formatDateRange({ startDate, endDate })}
     </td>
-    <td>${REASON_LABELS[absences[0].reason]}</td>
+    <td>${ABSENCE_LABELS[absences[0].reason]}</td>
     <td class="number">${absences.length}</td>
   </tr>`;
 }

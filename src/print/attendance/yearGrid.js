@@ -1,3 +1,4 @@
+import { ABSENCE_LABELS } from '../../domain/absences';
 import { groupItems, sumBy } from '../../domain/collections';
 import { formatDate, listDates, toLocalNoon } from '../../domain/dates';
 import { isShortDay } from '../../domain/progress';
@@ -53,8 +54,8 @@ function renderLegend({ requirement, periodTotals, yearTotals }) {
       renderMark({ isEarlier: true }),
       'Before this period',
     ],
-    [html`<b>${ABSENCE_LETTERS.sick}</b>`, 'Sick day'],
-    [html`<b>${ABSENCE_LETTERS.holiday}</b>`, 'Holiday'],
+    [html`<b>${ABSENCE_LETTERS.sick}</b>`, ABSENCE_LABELS.sick],
+    [html`<b>${ABSENCE_LETTERS.holiday}</b>`, ABSENCE_LABELS.holiday],
     [html`<span class="weekend"></span>`, 'Weekend'],
   ].filter(Boolean);
   return html`<p class="note legend">

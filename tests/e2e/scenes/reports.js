@@ -1,6 +1,8 @@
 import { pickDate, pressButton } from '../support/preview';
+import { failQueries, suspendQueries } from '../support/queryFaults';
 
 const path = '/reports';
+const SUMMARY_SQL = 'AS photoCount';
 const NAMED_FAMILY = {
   settings: {
     entitlement: 'lifetime',
@@ -46,6 +48,14 @@ export const scenes = [
       await page.getByRole('checkbox', { name: 'Science' }).click();
     },
   },
+  {
+    name: 'reports-loading',
+    path,
+    dataset: 'newFamily',
+    isLoading: true,
+    configureDevice: suspendQueries(SUMMARY_SQL),
+  },
+  { name: 'reports-error', path, dataset: 'newFamily', configureDevice: failQueries(SUMMARY_SQL) },
   { name: 'reports-names', path, prepare: createReport },
   {
     name: 'reports-empty',
