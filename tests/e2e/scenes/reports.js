@@ -2,7 +2,7 @@ import { pickDate, pressButton } from '../support/preview';
 import { failQueries, suspendQueries } from '../support/queryFaults';
 
 const path = '/reports';
-const SUMMARY_SQL = 'AS photoCount';
+const SUMMARY_SQL = 'GROUP BY date, studentId';
 const NAMED_FAMILY = {
   settings: {
     entitlement: 'lifetime',
@@ -55,7 +55,13 @@ export const scenes = [
     isLoading: true,
     configureDevice: suspendQueries(SUMMARY_SQL),
   },
-  { name: 'reports-error', path, dataset: 'newFamily', configureDevice: failQueries(SUMMARY_SQL) },
+  {
+    name: 'reports-error',
+    path,
+    dataset: 'newFamily',
+    configureDevice: failQueries(SUMMARY_SQL),
+    prepare: (page) => page.getByText('This didn’t load').waitFor(),
+  },
   { name: 'reports-names', path, prepare: createReport },
   {
     name: 'reports-empty',
