@@ -1,73 +1,26 @@
 import { router } from 'expo-router';
 import { useDispatch } from 'react-redux';
 
-import { startDraft } from '../store/draftThunks';
-import { useGetDraftDefaultsQuery } from '../store/endpoints/entries';
-import { useStudents } from './useStudents';
-import { useToday } from './useToday';
+import { useToast } from '../components/ui/ToastProvider';
+import { startEditDraft, startNewDraft } from '../store/draftThunks';
 
 export function getEntryFormHref(draftId) {
   return { pathname: '/entries/form', params: { draftId } };
 }
 
-/** Returns the two ways to open the lesson form. */
+/** Returns openNewEntry(prefill), with the prefill of startNewDraft, and openEntryEditor(entry). */
 export function useEntryForm() {
   const dispatch = useDispatch();
-  const today = useToday();
-  const { activeStudents, selectedStudent } = useStudents();
-  const { data: defaults } = useGetDraftDefaultsQuery();
+  const showToast = useToast();
 
-  function openDraft(draft) {
-    router.navigate(getEntryFormHref(dispatch(startDraft(draft))));
+  async function openNewEntry(prefill = {}) {
+    const { data: draftId, error } = await dispatch(startNewDraft(prefill));
+    if (error) showToast(error.userMessage, 'error');
+    else router.navigate(getEntryFormHref(draftId));
   }
 
-  /** Every key is optional. The students default to the switcher's, or under All the last lesson's. */
-  function openNewEntry({
-    studentIds,
-    subjectId = null,
-    hours = '',
-    date,
-    isAwayFromHome = false,
-  } = {}) {
-    const defaultIds = selectedStudent ? [selectedStudent.id] : (defaults?.lastStudentIds ?? []);
-    const activeIds = activeStudents
-      .map(({ id }) => id)
-      .filter((id) => (studentIds ?? defaultIds).includes(id));
-    openDraft({
-      values: {
-        studentIds: activeIds,
-        subjectId,
-        hours: String(hours),
-        date: date ?? today,
-        isAwayFromHome,
-      },
-      isDateChosen: date !== undefined,
-    });
-  }
-
-  function openEntryEditor({
-    id,
-    studentId,
-    subjectId,
-    hours,
-    date,
-    notes,
-    isAwayFromHome,
-    photos,
-  }) {
-    openDraft({
-      entryId: id,
-      isDateChosen: true,
-      values: {
-        studentIds: [studentId],
-        subjectId,
-        hours: String(hours),
-        date,
-        notes,
-        isAwayFromHome,
-        photos,
-      },
-    });
+  function openEntryEditor(entry) {
+    router.navigate(getEntryFormHref(dispatch(startEditDraft(entry))));
   }
 
   return { openNewEntry, openEntryEditor };

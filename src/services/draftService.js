@@ -1,5 +1,6 @@
 import { DRAFT_DIRECTORY, STORAGE_KEYS } from '../config/storageLocations';
 import { getLastHoursBySubject, listLastLessonStudentIds } from '../db/entryRepository';
+import { listStudents } from '../db/studentRepository';
 import { logError } from '../domain/errors';
 import { createPhoto, removePhotoFiles } from './photoFiles';
 
@@ -24,12 +25,19 @@ export function createDraftService({ database, device, photoMutex }) {
 
     getPendingPhotos: () => device.imagePicker.getPendingPhotos(),
 
-    /** Returns what the form preselects from earlier lessons. */
-    getDefaults: () =>
-      database.read(async (connection) => ({
-        lastStudentIds: await listLastLessonStudentIds(connection),
-        lastHoursBySubject: await getLastHoursBySubject(connection),
-      })),
+    /** Returns the active students among studentIds, or else selectedId, or else the last lesson's. */
+    listInitialStudentIds: ({ studentIds, selectedId }) =>
+      database.read(async (connection) => {
+        const students = await listStudents(connection);
+        const activeIds = students.filter(({ archived }) => !archived).map(({ id }) => id);
+        if (studentIds) return activeIds.filter((id) => studentIds.includes(id));
+        if (activeIds.length === 1) return activeIds;
+        if (activeIds.includes(selectedId)) return [selectedId];
+        const lastStudentIds = await listLastLessonStudentIds(connection);
+        return activeIds.filter((id) => lastStudentIds.includes(id));
+      }),
+
+    getLastHoursBySubject: () => database.read(getLastHoursBySubject),
 
     /** Turns a picked image into a draft photo and deletes the picker's copy. */
     async addPhoto(pickedUri) {

@@ -9,12 +9,15 @@ import {
   selectDraft,
   selectUntimedDraft,
 } from './draftsSlice';
+import { selectStudentId } from './selectionSlice';
+import { runService } from './serviceThunk';
+import { selectToday } from './sessionSlice';
 import { selectTimer, timerCleared } from './timerSlice';
 
 const EMPTY_VALUES = { subjectId: null, hours: '', notes: '', isAwayFromHome: false, photos: [] };
 
 /** Starts a draft and returns its id. A draft with unsaved changes is resumed, never replaced. */
-export function startDraft({ values, entryId, isDateChosen }) {
+function startDraft({ values, entryId, isDateChosen }) {
   return (dispatch, getState) => {
     const openDraft = selectUntimedDraft(getState());
     if (openDraft && hasUnsavedChanges(openDraft)) return openDraft.id;
@@ -23,6 +26,55 @@ export function startDraft({ values, entryId, isDateChosen }) {
     dispatch(draftStarted({ id, entryId, values: { ...EMPTY_VALUES, ...values }, isDateChosen }));
     return id;
   };
+}
+
+/**
+ * Starts a new lesson and resolves to { data: draftId } or { error }. Every key is optional; the
+ * students default to the switcher's, or under All to those of the last lesson.
+ */
+export function startNewDraft({
+  studentIds,
+  subjectId = null,
+  hours = '',
+  date,
+  isAwayFromHome = false,
+}) {
+  return (dispatch, getState) =>
+    dispatch(
+      runService(async (services) => {
+        const selectedId = selectStudentId(getState());
+        const values = {
+          studentIds: await services.drafts.listInitialStudentIds({ studentIds, selectedId }),
+          subjectId,
+          hours: String(hours),
+          date: date ?? selectToday(getState()),
+          isAwayFromHome,
+        };
+        return dispatch(startDraft({ values, isDateChosen: date !== undefined }));
+      }),
+    );
+}
+
+export function startEditDraft({
+  id,
+  studentId,
+  subjectId,
+  hours,
+  date,
+  notes,
+  isAwayFromHome,
+  photos,
+}) {
+  const values = {
+    studentIds: [studentId],
+    subjectId,
+    hours: String(hours),
+    date,
+    notes,
+    isAwayFromHome,
+    photos,
+  };
+  return startDraft({ entryId: id, values, isDateChosen: true });
 }
 
 /** Ends a draft, saved or not: removes it with its timer and its own photo files. */

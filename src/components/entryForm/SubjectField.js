@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { draftSubjectChosen } from '../../store/draftsSlice';
-import { useGetDraftDefaultsQuery } from '../../store/endpoints/entries';
+import { useGetLastHoursBySubjectQuery } from '../../store/endpoints/entries';
 import { useListSubjectsQuery } from '../../store/endpoints/subjects';
 import { getSubjectAccentName } from '../../theme';
 import { SubjectSheet } from '../subjects/SubjectSheet';
@@ -14,14 +14,14 @@ import { QueryBoundary } from '../ui/QueryBoundary';
 export function SubjectField({ draft, isCoreTracked, ...fieldProps }) {
   const dispatch = useDispatch();
   const subjectsQuery = useListSubjectsQuery();
-  const { data: defaults } = useGetDraftDefaultsQuery();
+  const { data: lastHoursBySubject } = useGetLastHoursBySubjectQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedId = draft.values.subjectId;
   const isOffered = ({ id, hidden }) =>
     !hidden || id === selectedId || id === draft.initialValues.subjectId;
 
   function chooseSubject({ id: subjectId }) {
-    const lastHours = defaults?.lastHoursBySubject[subjectId];
+    const lastHours = lastHoursBySubject?.[subjectId];
     dispatch(draftSubjectChosen({ id: draft.id, subjectId, lastHours }));
   }
 

@@ -7,7 +7,7 @@ export const {
   useGetEntryQuery,
   useListEntriesQuery,
   useCountEntriesQuery,
-  useGetDraftDefaultsQuery,
+  useGetLastHoursBySubjectQuery,
   useCreateEntriesMutation,
   useUpdateEntryMutation,
   useDeleteEntryMutation,
@@ -28,8 +28,8 @@ export const {
       query: (filter) => (services) => services.entries.count(filter),
       providesTags: ['Entry'],
     }),
-    getDraftDefaults: build.query({
-      query: () => (services) => services.drafts.getDefaults(),
+    getLastHoursBySubject: build.query({
+      query: () => (services) => services.drafts.getLastHoursBySubject(),
       providesTags: ['Entry'],
     }),
     createEntries: build.mutation({
