@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useFieldScrolling } from '../components/entryForm/useFieldScrolling';
 import { collectFieldErrors } from '../domain/errors';
+import { useFieldScrolling } from './useFieldScrolling';
 
 /**
  * Holds a form's values, which are primitives, and its errors. Changing a value clears its error;

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useDispatch } from 'react-redux';
 
 import { useDraft } from '../../hooks/useDraft';
+import { useFieldScrolling } from '../../hooks/useFieldScrolling';
 import { useStudents } from '../../hooks/useStudents';
 import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
 import { draftChanged } from '../../store/draftsSlice';
@@ -16,7 +17,6 @@ import { NotesField } from './NotesField';
 import { PhotoField } from './PhotoField';
 import { SaveButtons } from './SaveButtons';
 import { SubjectField } from './SubjectField';
-import { useFieldScrolling } from './useFieldScrolling';
 import { usePhotoPicker } from './usePhotoPicker';
 import { useSaveDraft } from './useSaveDraft';
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { SPACING } from '../../theme';
+import { SPACING } from '../theme';
 
 /** Scrolls a form to a field by name. trackField(name) is the onLayout handler of that field. */
 export function useFieldScrolling() {
