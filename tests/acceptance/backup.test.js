@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { createFamilyContext } from '../support/backups';
 import { silenceWarnings } from '../support/failures';
@@ -22,6 +22,12 @@ function suspendBackup({ device }) {
   let resumeBackup;
   device.files.getAvailableBytes = () => new Promise((resolve) => (resumeBackup = resolve));
   return () => resumeBackup(null);
+}
+
+function waitUntilBackupEnds() {
+  return waitForElementToBeRemoved(() =>
+    screen.queryByText('Making your backup', { includeHiddenElements: true }),
+  );
 }
 
 describe('Back up and restore', () => {
@@ -86,7 +92,7 @@ describe('Back up and restore', () => {
     await press('Cancel');
     resumeBackup();
 
-    await waitFor(() => expect(screen.queryByText('Making your backup')).toBeNull());
+    await waitUntilBackupEnds();
     expect(shareFile).not.toHaveBeenCalled();
   });
 
@@ -100,9 +106,7 @@ describe('Back up and restore', () => {
     jest.spyOn(context.device.authentication, 'authenticate').mockResolvedValueOnce(false);
     await backgroundApp(context, 61_000);
     resumeBackup();
-    await waitFor(() =>
-      expect(screen.queryByText('Making your backup', { includeHiddenElements: true })).toBeNull(),
-    );
+    await waitUntilBackupEnds();
     await settleApp();
     expect(shareFile).not.toHaveBeenCalled();
 

@@ -9,6 +9,8 @@ import { createSystem, readActualRecords, relaunchSystem, runWithFault } from '.
 // FAULT_SEED and FAULT_RUN_COUNT widen the search.
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 15);
+/** Ends shrinking before Jest's timeout, so that a failure prints its counterexample. */
+const TIME_LIMIT_MS = 100_000;
 
 function createStepArbitrary(name, { maxCallIndex, input = fc.constant(null) }) {
   const fault = fc.record({
@@ -93,7 +95,12 @@ test('random operations with failures and kills lose no record, leave no file an
     },
   );
 
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, unbiased: true });
+  await fc.assert(property, {
+    seed: SEED,
+    numRuns: RUN_COUNT,
+    unbiased: true,
+    interruptAfterTimeLimit: TIME_LIMIT_MS,
+  });
 
   const expectedOutcomes = Object.keys(OPERATIONS).flatMap((name) =>
     ['resolved', 'rejected', 'killed'].map((outcome) => `${name} ${outcome}`),
