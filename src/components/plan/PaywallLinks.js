@@ -11,7 +11,7 @@ function TextLink({ label, color = 'textSecondary', isLoading = false, ...props 
   return (
     <Touchable aria-label={label} aria-busy={isLoading} style={styles.link} {...props}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.5}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>

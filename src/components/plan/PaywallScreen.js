@@ -1,14 +1,17 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { usePlan } from '../../hooks/usePlan';
 import { useListProductsQuery } from '../../store/endpoints/products';
 import { refreshPlan } from '../../store/planThunks';
+import { SPACING } from '../../theme';
 import { Column } from '../ui/Flex';
+import { Footnote } from '../ui/Footnote';
 import { IconSquare } from '../ui/IconSquare';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { FeatureList } from './FeatureList';
 import { PaywallFooter } from './PaywallFooter';
@@ -17,6 +20,9 @@ import { ProductChoices } from './ProductChoices';
 import { SubscriptionNotice } from './SubscriptionNotice';
 import { useCheckout } from './useCheckout';
 
+// Below this height at the default text size, the feature list would push the prices off screen.
+const MIN_HEIGHT_FOR_FEATURES_FIRST = 740;
+
 const RENEWAL_TERMS =
   'Yearly is charged to your store account and renews each year unless you cancel there at least 24 hours before it ends. Your lessons stay yours either way.';
 
@@ -24,6 +30,7 @@ const RENEWAL_TERMS =
 export function PaywallScreen({ reason }) {
   const dispatch = useDispatch();
   const { plan, isPaid, remainingEntryCount } = usePlan();
+  const { height, fontScale } = useWindowDimensions();
   const checkout = useCheckout();
   const [chosenPlan, setChosenPlan] = useState('lifetime');
   const productsQuery = useListProductsQuery(undefined, { skip: plan === 'lifetime' });
@@ -38,12 +45,29 @@ export function PaywallScreen({ reason }) {
   const products = productsQuery.data?.filter((product) => product.plan !== plan);
   const product = products?.find((each) => each.plan === selectedPlan);
   const showsProducts = plan !== 'lifetime' && !productsQuery.isError;
+  const showsFeaturesFirst = height / fontScale >= MIN_HEIGHT_FOR_FEATURES_FIRST;
+  const productChoices = (
+    <ProductChoices
+      products={products}
+      selectedProduct={product}
+      disabled={checkout.isBusy}
+      onSelect={setChosenPlan}
+    />
+  );
 
   return (
     <Screen
       leadingButton="close"
       contentStyle={styles.content}
-      footer={<PaywallFooter {...{ plan, selectedPlan, product, productsQuery, checkout }} />}
+      footer={
+        <PaywallFooter
+          plan={plan}
+          selectedPlan={selectedPlan}
+          product={product}
+          productsQuery={productsQuery}
+          checkout={checkout}
+        />
+      }
     >
       <Column gap="sm" style={styles.introduction}>
         <IconSquare
@@ -58,14 +82,13 @@ export function PaywallScreen({ reason }) {
           {message}
         </Text>
       </Column>
-      <FeatureList />
-      {showsProducts && (
-        <ProductChoices
-          products={products}
-          selectedProduct={product}
-          disabled={checkout.isBusy}
-          onSelect={setChosenPlan}
-        />
+      {showsFeaturesFirst && <FeatureList />}
+      {showsProducts && isPaid && <Section title="Switch to one payment">{productChoices}</Section>}
+      {showsProducts && !isPaid && (
+        <>
+          {productChoices}
+          <Footnote align="center">{RENEWAL_TERMS}</Footnote>
+        </>
       )}
       {productsQuery.isError && (
         <Notice
@@ -74,16 +97,12 @@ export function PaywallScreen({ reason }) {
         />
       )}
       {isPaid && <SubscriptionNotice plan={plan} />}
-      {!isPaid && showsProducts && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {RENEWAL_TERMS}
-        </Text>
-      )}
+      {!showsFeaturesFirst && <FeatureList />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0, gap: 12 },
-  introduction: { alignItems: 'center' },
+  content: { paddingTop: 0, gap: SPACING.md },
+  introduction: { alignItems: 'center', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
 });

@@ -5,12 +5,12 @@ export const PLAN_NAMES = { free: 'Free', lifetime: 'Lifetime', yearly: 'Yearly'
 
 const PAID_INTRODUCTIONS = {
   lifetime: {
-    title: 'Hearthbook is yours',
-    message: 'You’re on the Lifetime plan. There is nothing more to pay.',
+    title: 'Yours for good',
+    message: 'You’re on the Lifetime plan. Thank you for supporting Hearthbook.',
   },
   yearly: {
     title: 'You have the full version',
-    message: 'You’re on the Yearly plan. It renews each year until you cancel.',
+    message: 'You’re on the Yearly plan. It renews each year unless you’ve cancelled it.',
   },
 };
 

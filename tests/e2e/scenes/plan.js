@@ -39,6 +39,11 @@ export const scenes = [
     settings: { entitlement: 'yearly', entitlementExpiresAt: Date.UTC(2027, 8, 1) },
   }),
   createPaywallScene('paywall-lifetime', { settings: { entitlement: 'lifetime' } }),
+  {
+    name: 'plan-free-settings',
+    dataset: 'newFamily',
+    path: '/settings',
+  },
   { name: 'legal-privacy', dataset: 'newFamily', path: '/privacy' },
   {
     name: 'lock-failed',
