@@ -9,10 +9,10 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { lockDisabled, unlocked } from '../../store/lockSlice';
 import { requestUnlock } from '../../store/lockThunks';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import { Button } from '../ui/Button';
 import { Column } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { LockButton } from './LockButton';
 import { useInputBlocking } from './useInputBlocking';
 
 const UNLOCK_PROMPT = 'Unlock Hearthbook';
@@ -71,17 +71,21 @@ export function LockScreen() {
         </Text>
       </Column>
       {isDisabled ? (
-        <LockButton isPrimary label="Continue" onPress={() => dispatch(lockDisabled())} />
+        <Button variant="secondary" label="Continue" onPress={() => dispatch(lockDisabled())} />
       ) : (
         <Column gap="sm">
-          <LockButton
-            isPrimary
+          <Button
+            variant="secondary"
             icon="finger-print"
             label={status === 'failed' ? 'Try again' : 'Unlock'}
             onPress={() => unlock(UNLOCK_PROMPT)}
           />
           {status === 'failed' && (
-            <LockButton label="Use passcode" onPress={() => unlock(PASSCODE_PROMPT)} />
+            <Button
+              label="Use passcode"
+              style={styles.outlinedButton}
+              onPress={() => unlock(PASSCODE_PROMPT)}
+            />
           )}
         </Column>
       )}
@@ -97,6 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
+  outlinedButton: { borderWidth: 1, borderColor: colors.onSolid },
   iconSquare: {
     width: 80,
     height: 80,
