@@ -15,7 +15,7 @@ export const TERMS_DOCUMENT = {
       text: 'It adds unlimited lessons, the attendance and portfolio PDFs, CSV export and app lock. Lifetime is one payment. Yearly is a subscription that lasts one year. The store shows the price before you confirm.',
     },
     {
-      heading: 'Renewing and cancelling',
+      heading: 'Renewing and canceling',
       text: 'Yearly is charged to your store account and renews each year unless you cancel at least 24 hours before it ends. Cancel under Subscriptions in your store account. Deleting Hearthbook or buying Lifetime doesn’t cancel it.',
     },
     {

@@ -15,7 +15,7 @@ export function createStoreBilling(storeModule, clock) {
   }
 
   return {
-    /** The store's page for cancelling a subscription. */
+    /** The store's page for canceling a subscription. */
     subscriptionsUrl: storeModule.subscriptionsUrl,
 
     /** Returns [{ id, plan, price }], lifetime first; price is text in the account's currency. */

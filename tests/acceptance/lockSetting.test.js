@@ -5,7 +5,8 @@ import { backgroundApp, press, renderApp, toggleSwitch } from '../support/render
 import { createTestContext } from '../support/testContext';
 
 const getSwitch = () => screen.getByLabelText('App lock');
-// The native switch takes `disabled` on iOS and `enabled` on Android; toBeDisabled reads neither.
+// The native switch takes `value` and `disabled` on iOS, and `on` and `enabled` on Android.
+const isSwitchOn = () => getSwitch().props.value ?? getSwitch().props.on;
 const isSwitchDisabled = () => getSwitch().props.disabled ?? !getSwitch().props.enabled;
 const isLockEnabled = async ({ services }) => (await services.settings.get()).lockEnabled;
 
@@ -37,7 +38,7 @@ describe.each([
 
     await toggleSwitch('App lock', !lockEnabled);
 
-    expect(getSwitch()).toHaveProp('value', !lockEnabled);
+    expect(isSwitchOn()).toBe(!lockEnabled);
     expect(await isLockEnabled(context)).toBe(!lockEnabled);
   });
 
@@ -52,7 +53,7 @@ describe.each([
   });
 });
 
-test('a lock that was just turned on locks on the next long absence', async () => {
+test('a lock that was just turned on locks after 61 s in the background', async () => {
   const context = await openSettings();
   await toggleSwitch('App lock', true);
   context.authentication.authenticate.mockResolvedValue(false);

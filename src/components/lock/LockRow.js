@@ -49,7 +49,7 @@ export function LockRow() {
       <ListRow
         {...ROW_PROPS}
         aria-label="App lock, locked, part of the full version"
-        trailing={<Badge label="Locked" icon="lock-closed" accent="amber" />}
+        trailing={<Badge label="Upgrade" icon="lock-closed" accent="amber" />}
         onPress={() => openPaywall('lock')}
       />
     );

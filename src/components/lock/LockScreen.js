@@ -101,7 +101,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
-  outlinedButton: { borderWidth: 1, borderColor: colors.onSolid },
+  outlinedButton: {
+    backgroundColor: colors.transparent,
+    borderWidth: 1,
+    borderColor: colors.onSolid,
+  },
   iconSquare: {
     width: 80,
     height: 80,

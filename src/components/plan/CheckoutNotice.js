@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Notice } from '../ui/Notice';
 
 const NOTICES = {
-  cancelled: { tone: 'info', message: 'Cancelled. You haven’t been charged.' },
+  cancelled: { tone: 'info', message: 'Canceled. You haven’t been charged.' },
   pending: {
     tone: 'warning',
     icon: 'time-outline',

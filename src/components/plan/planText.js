@@ -10,7 +10,7 @@ const PAID_INTRODUCTIONS = {
   },
   yearly: {
     title: 'You have the full version',
-    message: 'You’re on the Yearly plan. It renews each year unless you’ve cancelled it.',
+    message: 'You’re on the Yearly plan. It renews each year unless you’ve canceled it.',
   },
 };
 
