@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import {
+  ALL_STUDENTS,
+  ALL_SUBJECTS,
+  toStudentOption,
+  toSubjectOption,
+} from '../entries/filterOptions';
 import { toSchoolYearOption } from '../schoolYears/SchoolYearPill';
-import { SubjectIcon } from '../subjects/SubjectIcon';
-import { Avatar } from '../ui/Avatar';
 import { Chip } from '../ui/Chip';
 import { ChipScroller } from '../ui/ChipScroller';
 import { PickerSheet } from '../ui/PickerSheet';
@@ -11,31 +15,11 @@ import { TextField } from '../ui/TextField';
 
 const MAX_SEARCH_LENGTH = 100;
 
-const ALL_STUDENTS = { value: null, title: 'All students', icon: 'people', accent: 'slate' };
-const ALL_SUBJECTS = { value: null, title: 'All subjects', icon: 'apps', accent: 'slate' };
 const NO_SCHOOL_YEAR = {
   value: null,
   title: 'No school year',
   subtitle: 'Lessons dated outside your school years',
 };
-
-function toStudentOption(student) {
-  return {
-    value: student.id,
-    title: student.name,
-    subtitle: student.archived ? 'Archived' : undefined,
-    leading: <Avatar student={student} />,
-  };
-}
-
-function toSubjectOption(subject) {
-  return {
-    value: subject.id,
-    title: subject.name,
-    subtitle: subject.hidden ? 'Hidden' : undefined,
-    leading: <SubjectIcon subject={subject} size={32} />,
-  };
-}
 
 function FilterChip({ title, label, isSelected, ...pickerProps }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -1,6 +1,8 @@
 import { openFirstLesson, openLessonWithPhotos } from '../support/log';
 import { pickDate, pressButton } from '../support/preview';
+import { failQueries, suspendQueries } from '../support/queryFaults';
 
+const PAGE_SQL = 'ORDER BY entries.date DESC, creationOrder LIMIT';
 const REPEAT_PATH = '/repeat?sourceDate=2027-01-20';
 
 async function search(page, text) {
@@ -15,23 +17,17 @@ function hidePhotoFiles(device) {
   };
 }
 
-function failPageQuery(device) {
-  const { openDatabase } = device;
-  device.openDatabase = async () => {
-    const connection = await openDatabase();
-    const getFirstAsync = connection.getFirstAsync.bind(connection);
-    connection.getFirstAsync = (sql, ...parameters) =>
-      sql.includes('SELECT date FROM entries')
-        ? Promise.reject(new Error('disk I/O error'))
-        : getFirstAsync(sql, ...parameters);
-    return connection;
-  };
-}
-
 export const scenes = [
   { name: 'log', path: '/log' },
   { name: 'log-empty', path: '/log', dataset: 'newFamily' },
-  { name: 'log-error', path: '/log', dataset: 'newFamily', configureDevice: failPageQuery },
+  { name: 'log-error', path: '/log', dataset: 'newFamily', configureDevice: failQueries(PAGE_SQL) },
+  {
+    name: 'log-loading',
+    path: '/log',
+    dataset: 'newFamily',
+    configureDevice: suspendQueries(PAGE_SQL),
+    isLoading: true,
+  },
   { name: 'log-search', path: '/log', dataset: 'crowded', prepare: (page) => search(page, 'map') },
   { name: 'log-no-match', path: '/log', prepare: (page) => search(page, 'volcano') },
   {
