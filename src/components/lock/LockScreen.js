@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDevice } from '../../hooks/useDevice';
 import { useSubmit } from '../../hooks/useSubmit';
 import { lockDisabled, unlocked } from '../../store/lockSlice';
@@ -34,6 +35,7 @@ export function LockScreen() {
   const { clock } = useDevice();
   const [status, setStatus] = useState('prompting');
   useInputBlocking();
+  useAnnouncement(status === 'prompting' ? null : MESSAGES[status]);
 
   const [unlock] = useSubmit(async (promptMessage) => {
     const { data: result = 'failed' } = await dispatch(requestUnlock(promptMessage));
@@ -66,7 +68,7 @@ export function LockScreen() {
         <Text role="heading" variant="title" color="onSolid" align="center">
           {title}
         </Text>
-        <Text aria-live="polite" color="onSolid" align="center">
+        <Text color="onSolid" align="center">
           {MESSAGES[status]}
         </Text>
       </Column>

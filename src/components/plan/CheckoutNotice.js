@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Notice } from '../ui/Notice';
 
 const NOTICES = {
@@ -22,11 +20,6 @@ const NOTICES = {
 /** Explains a purchase or restore that ended without a paid plan. */
 export function CheckoutNotice({ status, errorMessage }) {
   const notice = status === 'failed' ? { tone: 'error', message: errorMessage } : NOTICES[status];
-  const announcement = notice?.title ?? notice?.message;
-
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
-
+  useAnnouncement(notice?.title ?? notice?.message);
   return notice ? <Notice {...notice} /> : null;
 }
