@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { Icon } from './Icon';
 import { SectionHeader } from './Section';
@@ -7,6 +8,7 @@ import { Text } from './Text';
 /** A labelled form control, followed by its error or else its hint. */
 export function Field({ label, detail, hint, error, style, children, ...props }) {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <Column gap="sm" style={style} {...props}>
       {label ? <SectionHeader title={label} detail={detail} /> : null}
@@ -14,13 +16,7 @@ export function Field({ label, detail, hint, error, style, children, ...props })
       {error ? (
         <Row gap="xs" style={styles.errorRow}>
           <Icon name="alert-circle" size={18} color="danger" />
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="caption"
-            color="danger"
-            style={styles.errorText}
-          >
+          <Text role="alert" variant="caption" color="danger" style={styles.errorText}>
             {error}
           </Text>
         </Row>

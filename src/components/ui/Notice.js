@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Flex';
@@ -16,6 +17,7 @@ const TONES = {
 /** A tinted message. tone is a key of TONES; children, such as plain buttons, go under the text. */
 export function Notice({ title, message, tone = 'info', icon, children }) {
   const { accents } = useTheme();
+  useAnnouncement(tone === 'error' ? message : null);
   const { accent, icon: toneIcon } = TONES[tone];
   const { tint, soft } = accents[accent];
   const colorStyle = { backgroundColor: tint, borderColor: tone === 'info' ? tint : soft };

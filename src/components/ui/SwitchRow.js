@@ -11,7 +11,8 @@ export function SwitchRow({ isOn, onChange, disabled, ...rowProps }) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={disabled}
