@@ -2,7 +2,8 @@ import { Stack } from 'expo-router';
 import { useSelector } from 'react-redux';
 
 import { AppProviders } from '../src/components/root/AppProviders';
-import { useStackOptions } from '../src/components/root/useStackOptions';
+import { NavigationTheme } from '../src/components/root/NavigationTheme';
+import { STACK_OPTIONS } from '../src/components/root/stackOptions';
 import { selectIsOnboarded } from '../src/store/sessionSlice';
 
 export { ErrorScreen as ErrorBoundary } from '../src/components/root/ErrorScreen';
@@ -10,7 +11,7 @@ export { ErrorScreen as ErrorBoundary } from '../src/components/root/ErrorScreen
 function RootStack() {
   const isOnboarded = useSelector(selectIsOnboarded);
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={isOnboarded}>
         <Stack.Screen name="(main)" />
       </Stack.Protected>
@@ -24,7 +25,9 @@ function RootStack() {
 export default function RootLayout() {
   return (
     <AppProviders>
-      <RootStack />
+      <NavigationTheme>
+        <RootStack />
+      </NavigationTheme>
     </AppProviders>
   );
 }
