@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { failNextStatement, silenceWarnings } from '../support/failures';
 import { press, renderApp, toggleSwitch, typeText } from '../support/renderApp';
 import { createTestContext } from '../support/testContext';
 
@@ -33,6 +34,28 @@ test('lists a hidden subject under Hidden', async () => {
   await press('Hide subject');
 
   expect(screen.getByRole('heading', { name: 'Hidden' })).toBeOnTheScreen();
+});
+
+test('keeps a typed name when the subject is then hidden', async () => {
+  await openSubject(await createTestContext(), 'PE');
+  await typeText('Subject name', 'Sports');
+
+  await press('Hide subject');
+
+  expect(screen.getByRole('button', { name: 'Sports' })).toBeOnTheScreen();
+});
+
+test('shows a failed save and keeps the name', async () => {
+  silenceWarnings();
+  const context = await createTestContext();
+  await openSubject(context, 'PE');
+  await typeText('Subject name', 'Sports');
+  failNextStatement(context, 'UPDATE subjects');
+
+  await press('Save subject');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/nothing was changed/);
+  expect(screen.getByLabelText('Subject name')).toHaveDisplayValue('Sports');
 });
 
 test('shows a hidden subject again', async () => {

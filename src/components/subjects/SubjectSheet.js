@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { normalizeName } from '../../domain/names';
 import { useSubmit } from '../../hooks/useSubmit';
 import {
   useCreateSubjectMutation,
@@ -8,8 +9,10 @@ import {
 } from '../../store/endpoints/subjects';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 import { Sheet, SheetTextField } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
+import { useToast } from '../ui/ToastProvider';
 
 function SubjectForm({ subject, isCoreTracked, onSaved, onClose }) {
   const [name, setName] = useState(subject?.name ?? '');
@@ -18,6 +21,7 @@ function SubjectForm({ subject, isCoreTracked, onSaved, onClose }) {
   const [createSubject] = useCreateSubjectMutation();
   const [updateSubject] = useUpdateSubjectMutation();
   const [setSubjectHidden] = useSetSubjectHiddenMutation();
+  const showToast = useToast();
   const hiddenDuplicate = error?.details?.hiddenSubject;
 
   function handleResult(result, savedSubject) {
@@ -31,6 +35,16 @@ function SubjectForm({ subject, isCoreTracked, onSaved, onClose }) {
       ? updateSubject({ id: subject.id, name, isCore })
       : createSubject({ name, isCore }));
     handleResult(result, subject ?? result.data);
+  });
+
+  // The sheet closes afterwards, so the edited fields are saved first.
+  const [toggleHidden] = useSubmit(async () => {
+    const updateResult = await updateSubject({ id: subject.id, name, isCore });
+    if (updateResult.error) return setError(updateResult.error);
+    const result = await setSubjectHidden({ id: subject.id, hidden: !subject.hidden });
+    if (result.error) return setError(result.error);
+    showToast(`${normalizeName(name)} is ${subject.hidden ? 'shown again' : 'hidden'}`);
+    onClose();
   });
 
   async function showDuplicate() {
@@ -52,7 +66,7 @@ function SubjectForm({ subject, isCoreTracked, onSaved, onClose }) {
         placeholder="Such as Latin or Nature study"
         autoFocus={!subject}
         value={name}
-        error={error?.userMessage}
+        error={error?.fieldErrors?.name}
         onChangeText={changeName}
         onSubmitEditing={save}
       />
@@ -67,23 +81,31 @@ function SubjectForm({ subject, isCoreTracked, onSaved, onClose }) {
         <ListCard>
           <SwitchRow
             title="Core"
-            subtitle="Counts toward your state’s core hours"
+            subtitle="Its lessons, past ones too, count as core hours"
             isOn={isCore}
             onChange={setIsCore}
           />
         </ListCard>
       )}
+      {error && !error.fieldErrors && <Notice tone="error" message={error.userMessage} />}
       <Button label="Save subject" isLoading={isSaving} onPress={save} />
+      {subject && (
+        <Button
+          label={subject.hidden ? 'Show subject' : 'Hide subject'}
+          icon={subject.hidden ? 'eye-outline' : 'eye-off-outline'}
+          variant="secondary"
+          onPress={toggleHidden}
+        />
+      )}
     </>
   );
 }
 
-/** Adds a subject, or edits the given one. onSaved receives it; children go under the form. */
-export function SubjectSheet({ children, ...formProps }) {
+/** Adds a subject, or edits the given one. onSaved receives it. */
+export function SubjectSheet(props) {
   return (
-    <Sheet title={formProps.subject ? 'Edit subject' : 'Add subject'} onClose={formProps.onClose}>
-      <SubjectForm {...formProps} />
-      {children}
+    <Sheet title={props.subject ? 'Edit subject' : 'Add subject'} onClose={props.onClose}>
+      <SubjectForm {...props} />
     </Sheet>
   );
 }

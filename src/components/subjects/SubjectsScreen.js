@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { tracksCoreHours } from '../../domain/targets';
 import { useYearTarget } from '../../hooks/useYearTarget';
-import { useListSubjectsQuery, useSetSubjectHiddenMutation } from '../../store/endpoints/subjects';
+import { useListSubjectsQuery } from '../../store/endpoints/subjects';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
@@ -10,7 +10,6 @@ import { ListRow } from '../ui/ListRow';
 import { QueryBoundary } from '../ui/QueryBoundary';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { useToast } from '../ui/ToastProvider';
 import { SubjectIcon } from './SubjectIcon';
 import { SubjectSheet } from './SubjectSheet';
 
@@ -31,27 +30,6 @@ function SubjectSection({ title, footnote, subjects, isCoreTracked, onOpen }) {
       </ListCard>
       <Footnote>{footnote}</Footnote>
     </Section>
-  );
-}
-
-function VisibilityButton({ subject, onChanged }) {
-  const [setSubjectHidden] = useSetSubjectHiddenMutation();
-  const showToast = useToast();
-
-  async function toggleHidden() {
-    const { error } = await setSubjectHidden({ id: subject.id, hidden: !subject.hidden });
-    if (error) return showToast(error.userMessage, 'error');
-    showToast(`${subject.name} is ${subject.hidden ? 'shown again' : 'hidden'}`);
-    onChanged();
-  }
-
-  return (
-    <Button
-      label={subject.hidden ? 'Show subject' : 'Hide subject'}
-      icon={subject.hidden ? 'eye-outline' : 'eye-off-outline'}
-      variant="secondary"
-      onPress={toggleHidden}
-    />
   );
 }
 
@@ -90,9 +68,7 @@ export function SubjectsScreen() {
         )}
       </QueryBoundary>
       {sheet && (
-        <SubjectSheet subject={sheet.subject} isCoreTracked={isCoreTracked} onClose={closeSheet}>
-          {sheet.subject && <VisibilityButton subject={sheet.subject} onChanged={closeSheet} />}
-        </SubjectSheet>
+        <SubjectSheet subject={sheet.subject} isCoreTracked={isCoreTracked} onClose={closeSheet} />
       )}
     </Screen>
   );
