@@ -72,6 +72,23 @@ test('onboarding after Delete all data shows only the new family', async () => {
   expect(screen.queryByText('Ada')).not.toBeOnTheScreen();
 });
 
+test('the confirmation says when there is no backup', async () => {
+  await renderApp(await createTestContext(), '/settings');
+
+  await press('Delete all data');
+
+  expect(screen.getByText(/You haven’t saved a backup/)).toBeOnTheScreen();
+});
+
+test('the confirmation gives the date of the last backup', async () => {
+  const lastBackupAt = new Date('2026-11-20T18:00:00').getTime();
+  await renderApp(await createTestContext({ settings: { lastBackupAt } }), '/settings');
+
+  await press('Delete all data');
+
+  expect(screen.getByText(/Your last backup is from Nov 20, 2026/)).toBeOnTheScreen();
+});
+
 test('Cancel in the confirmation deletes nothing', async () => {
   const context = await createTestContext();
   await renderApp(context, '/settings');
