@@ -7,15 +7,23 @@ const MAX_RELATIVE_DAY_COUNT = 60;
 export const MEGABYTE = 1000 ** 2;
 export const GIGABYTE = 1000 ** 3;
 
+function isReminderAge(timestamp, today) {
+  return countDaysBetween(toDate(timestamp), today) >= REMINDER_DAY_COUNT;
+}
+
 /**
  * True when a lesson has had no backup for REMINDER_DAY_COUNT days, and the reminder was not
  * dismissed within as many. unprotectedSince and dismissedAt are timestamps or null.
  */
 export function isBackupReminderDue({ unprotectedSince, dismissedAt }, today) {
-  const hasElapsed = (timestamp) =>
-    countDaysBetween(toDate(timestamp), today) >= REMINDER_DAY_COUNT;
-  if (unprotectedSince === null || !hasElapsed(unprotectedSince)) return false;
-  return dismissedAt === null || hasElapsed(dismissedAt);
+  if (unprotectedSince === null || !isReminderAge(unprotectedSince, today)) return false;
+  return dismissedAt === null || isReminderAge(dismissedAt, today);
+}
+
+/** True for a backup that holds every entry, or is less than REMINDER_DAY_COUNT days old. */
+export function isBackupCurrent({ lastBackupAt, newEntryCount }, today) {
+  if (lastBackupAt === null) return false;
+  return newEntryCount === 0 || !isReminderAge(lastBackupAt, today);
 }
 
 /** Gives "Never", "Today", "Yesterday", "6 days ago" or, for an old backup, its date. */

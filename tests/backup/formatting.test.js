@@ -1,4 +1,4 @@
-import { formatBackupAge, formatFileSize } from '../../src/domain/backups';
+import { formatBackupAge, formatFileSize, isBackupCurrent } from '../../src/domain/backups';
 
 test.each([
   ['2027-01-21T00:05:00', 'Today'],
@@ -16,3 +16,16 @@ test.each([
 ])('formats %d bytes as %s', (byteCount, expectedText) => {
   expect(formatFileSize(byteCount)).toBe(expectedText);
 });
+
+test.each([
+  ['2026-12-23', 5, true],
+  ['2026-12-22', 5, false],
+  ['2026-12-22', 0, true],
+])(
+  'a backup of %s with %d newer entries is current on Jan 21: %s',
+  (date, newEntryCount, expectedResult) => {
+    const lastBackupAt = new Date(`${date}T12:00:00`).getTime();
+
+    expect(isBackupCurrent({ lastBackupAt, newEntryCount }, '2027-01-21')).toBe(expectedResult);
+  },
+);

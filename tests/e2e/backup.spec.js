@@ -1,4 +1,4 @@
-import { chooseBackupFile, downloadBackup } from './scenes/backup';
+import { chooseBackupFile, downloadBackup } from './support/backup';
 import { expect, openPreview, pressButton, test } from './support/preview';
 
 function readTotals(page) {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { formatBackupAge } from '../../domain/backups';
+import { formatBackupAge, isBackupCurrent } from '../../domain/backups';
 import { formatCount } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
 import { useGetBackupStatusQuery } from '../../store/endpoints/backup';
@@ -26,13 +26,14 @@ function describeStatus({ lastBackupAt, newEntryCount }) {
 }
 
 function StatusTile({ status }) {
-  const hasBackup = status.lastBackupAt !== null;
+  const today = useToday();
+  const isCurrent = isBackupCurrent(status, today);
   return (
     <BackupTile
-      accent={hasBackup ? 'teal' : 'amber'}
-      icon={hasBackup ? 'shield-checkmark' : 'archive'}
+      accent={isCurrent ? 'teal' : 'amber'}
+      icon={isCurrent ? 'shield-checkmark' : 'archive'}
       label="Last backup"
-      value={formatBackupAge(status.lastBackupAt, useToday())}
+      value={formatBackupAge(status.lastBackupAt, today)}
       detail={describeStatus(status)}
     />
   );

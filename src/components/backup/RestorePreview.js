@@ -2,10 +2,17 @@ import { format } from 'date-fns/format';
 
 import { formatFileSize } from '../../domain/backups';
 import { formatDate, toDate } from '../../domain/dates';
-import { formatList } from '../../domain/text';
+import { formatCount, formatList } from '../../domain/text';
 import { Notice } from '../ui/Notice';
 import { BackupTile } from './BackupTile';
 import { RecordCounts } from './RecordCounts';
+
+const MAX_LISTED_NAME_COUNT = 4;
+
+function describeStudents(names) {
+  if (names.length <= MAX_LISTED_NAME_COUNT) return formatList(names);
+  return `${names[0]} and ${formatCount(names.length - 1, 'other student')}`;
+}
 
 /** currentCounts is null on a phone without records. */
 export function RestorePreview({ backup, currentCounts }) {
@@ -17,7 +24,7 @@ export function RestorePreview({ backup, currentCounts }) {
         icon="shield-checkmark"
         label="Backup from"
         value={formatDate(toDate(createdAt))}
-        detail={`Records of ${formatList(studentNames)}, as they were at ${format(createdAt, 'h:mm a')}. The file (${formatFileSize(byteCount)}) is complete.`}
+        detail={`Records of ${describeStudents(studentNames)}, as they were at ${format(createdAt, 'h:mm a')}. The file (${formatFileSize(byteCount)}) is complete.`}
       />
       {currentCounts ? (
         <Notice

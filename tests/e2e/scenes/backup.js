@@ -1,25 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { chooseBackupFile, downloadBackup } from '../support/backup';
 import { pressButton } from '../support/preview';
 
 const FIXTURE_PATH = path.join(__dirname, '../../fixtures/backup-v1.zip');
 const TWO_MONTHS_AGO = new Date('2026-11-20T18:00:00').getTime();
-const SIX_DAYS_AGO = new Date('2027-01-15T18:00:00').getTime();
-
-export async function chooseBackupFile(page, file) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose backup file');
-  await (await chooserPromise).setFiles(file);
-}
-
-/** Makes a backup from its screen, and returns the path of the downloaded file. */
-export async function downloadBackup(page) {
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, 'Back up now');
-  await pressButton(page, 'Yes, I saved it');
-  return (await downloadPromise).path();
-}
 
 async function previewFixture(page) {
   await chooseBackupFile(page, FIXTURE_PATH);
@@ -34,10 +20,11 @@ function stallAtNinthPhoto(device) {
 
 export const scenes = [
   { name: 'backup-never', path: '/backup', dataset: 'newFamily' },
+  { name: 'backup-recent', path: '/backup' },
   {
-    name: 'backup-recent',
+    name: 'backup-outdated',
     path: '/backup',
-    datasetOverrides: { settings: { lastBackupAt: SIX_DAYS_AGO } },
+    datasetOverrides: { photoLessonCount: 0, settings: { lastBackupAt: TWO_MONTHS_AGO } },
   },
   {
     name: 'backup-progress',
