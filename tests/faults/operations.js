@@ -47,9 +47,9 @@ const create = {
     const studentIds = records.students.slice(-input.studentCount).map(({ id }) => id);
     const { photos, contents } = await createPhotos(system, input.photoCount);
     const ids = system.predictIds(studentIds.length);
-    const entries = studentIds.map((studentId, position) => ({
+    const entries = studentIds.map((studentId, studentIndex) => ({
       ...input.fields,
-      id: ids[position],
+      id: ids[studentIndex],
       studentId,
       photos: contents,
     }));
