@@ -5,6 +5,9 @@ export const CUSTOM_STATE_CODE = 'CUSTOM';
 export const LEGAL_DISCLAIMER =
   'This is a summary, not legal advice. Confirm the rules with your state.';
 
+/** Stands for the enrollment of a student who has none in a school year. */
+export const EMPTY_ENROLLMENT = { grade: null, daysOverride: null, hoursOverride: null };
+
 const MAX_TARGET_DAYS = 366;
 const MAX_TARGET_HOURS = 4000;
 const NO_STATE_NUMBERS = { days: null, hours: null, minimumDayHours: null };
@@ -103,6 +106,10 @@ export function isOutsideGradeBands(stateRule, grade) {
 
 export function hasTargetNumber({ days, hours }) {
   return days !== null || hours !== null;
+}
+
+export function hasOwnTarget({ daysOverride, hoursOverride }) {
+  return daysOverride !== null || hoursOverride !== null;
 }
 
 /**

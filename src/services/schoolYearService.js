@@ -40,19 +40,14 @@ export async function addSchoolYear(connection, device, { startDate, endDate }) 
   return schoolYear;
 }
 
-/** Copies enrollments one grade up. A value already set for the next year stays. */
+/** Copies enrollments one grade up. One that the next year already has only gains a missing grade. */
 async function promoteEnrollments(connection, previousYearId, nextYearId) {
   const previousEnrollments = await listEnrollments(connection, previousYearId);
   const nextEnrollments = await listEnrollments(connection, nextYearId);
   const enrollments = previousEnrollments.map((previous) => {
     const next = nextEnrollments.find(({ studentId }) => studentId === previous.studentId);
-    return {
-      studentId: previous.studentId,
-      schoolYearId: nextYearId,
-      grade: next?.grade ?? getNextGrade(previous.grade),
-      daysOverride: next?.daysOverride ?? previous.daysOverride,
-      hoursOverride: next?.hoursOverride ?? previous.hoursOverride,
-    };
+    const grade = next?.grade ?? getNextGrade(previous.grade);
+    return { ...(next ?? previous), schoolYearId: nextYearId, grade };
   });
   await saveEnrollments(connection, enrollments);
 }

@@ -4,6 +4,7 @@ import { pickDate, press, renderApp } from '../support/renderApp';
 import { createTestContext, logLessons } from '../support/testContext';
 
 const PREVIOUS_RANGE = { startDate: '2025-07-01', endDate: '2026-06-30' };
+const NEXT_RANGE = { startDate: '2027-07-01', endDate: '2028-06-30' };
 
 async function openYear(context, label) {
   await renderApp(context, '/school-years');
@@ -38,6 +39,28 @@ describe('rollover', () => {
 
     expect(await listActiveLabels(context)).toEqual(['2027–28']);
     expect(screen.queryByRole('button', { name: /^Start 20/ })).not.toBeOnTheScreen();
+  });
+
+  test('states the dates of the year that it starts', async () => {
+    const context = await createTestContext();
+    await context.services.schoolYears.update({ ...context.schoolYear, endDate: '2027-05-28' });
+    context.device.clock.setNow('2027-06-01T09:00:00');
+
+    await renderApp(context);
+
+    expect(screen.getByText(/^2027–28 runs May 29, 2027 – May 28, 2028\./)).toBeOnTheScreen();
+  });
+
+  test('points out a student’s own target, which may not suit the next grade', async () => {
+    const context = await createTestContext({
+      grade: 0,
+      target: { stateCode: 'NY', hours: 450 },
+    });
+    context.device.clock.setNow('2027-07-01T09:00:00');
+
+    await renderApp(context);
+
+    expect(screen.getByText(/^You set a separate target for Ada\./)).toBeOnTheScreen();
   });
 
   test('starts the new totals at zero and leaves last year’s unchanged', async () => {
@@ -109,12 +132,22 @@ test('activates another year', async () => {
   expect(await listActiveLabels(context)).toEqual(['2025–26']);
 });
 
-test('opens the target of another year', async () => {
-  await openYear(await createTwoYearContext(), '2025–26');
+test('activating the year that follows the active one moves the grades up', async () => {
+  const context = await createTestContext({ grade: 6 });
+  const { id } = await context.services.schoolYears.create(NEXT_RANGE);
+  await openYear(context, '2027–28');
+
+  await press(/^Make this the active year/);
+
+  expect(await context.services.targets.listEnrollments(id)).toMatchObject([{ grade: 7 }]);
+});
+
+test.each(['2025–26', '2026–27'])('opens the target of %s', async (label) => {
+  await openYear(await createTwoYearContext(), label);
 
   await press('Target and grades');
 
-  expect(screen.getByRole('heading', { name: 'Target for 2025–26' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: `Target for ${label}` })).toBeOnTheScreen();
 });
 
 test('deletes an inactive year after saying that its lessons stay', async () => {

@@ -1,6 +1,7 @@
 import { normalizeName } from '../../domain/names';
 import {
   buildTarget,
+  EMPTY_ENROLLMENT,
   findStateRule,
   getStateNumbers,
   hasGradeBands,
@@ -8,7 +9,6 @@ import {
   parseValidTargetNumbers,
   resolveRequirement,
 } from '../../domain/targets';
-import { NO_ENROLLMENT } from '../../hooks/useYearTarget';
 import { GradeField } from '../students/GradeField';
 import { RequirementTiles } from '../targets/RequirementTiles';
 import { StateField } from '../targets/StateField';
@@ -33,7 +33,9 @@ export function TargetStep({ form }) {
         <GradeField form={form} label={`${normalizeName(name)}’s grade`} stateRule={stateRule} />
       )}
       {hasTargetNumber(getStateNumbers(stateRule, grade)) && (
-        <RequirementTiles requirement={resolveRequirement(target, { ...NO_ENROLLMENT, grade })} />
+        <RequirementTiles
+          requirement={resolveRequirement(target, { ...EMPTY_ENROLLMENT, grade })}
+        />
       )}
       {stateCode && <StateTargetFields form={form} stateRule={stateRule} grade={grade} />}
       {!stateRule && (

@@ -1,14 +1,19 @@
 import { useDispatch } from 'react-redux';
 
-import { formatDate } from '../../domain/dates';
+import { formatDate, formatDateRange } from '../../domain/dates';
 import { getNextSchoolYear } from '../../domain/schoolYears';
+import { hasOwnTarget } from '../../domain/targets';
+import { formatList } from '../../domain/text';
 import { useSchoolYears } from '../../hooks/useSchoolYears';
+import { useStudents } from '../../hooks/useStudents';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToday } from '../../hooks/useToday';
 import { useRollOverSchoolYearMutation } from '../../store/endpoints/schoolYears';
+import { useListEnrollmentsQuery } from '../../store/endpoints/targets';
 import { schoolYearSelected } from '../../store/selectionSlice';
 import { Button } from '../ui/Button';
 import { MessageTile } from '../ui/MessageTile';
+import { Text } from '../ui/Text';
 import { useToast } from '../ui/ToastProvider';
 
 /** Offers the next school year once today is past the active one. */
@@ -25,6 +30,27 @@ export function RolloverNotice() {
   );
 }
 
+function describeRollover(activeYear, nextYear) {
+  const effect = nextYear.id
+    ? 'It keeps any target and grades you gave it. Other grades move up by one.'
+    : 'Targets carry over and grades move up by one.';
+  return `${nextYear.label} runs ${formatDateRange(nextYear)}. ${effect} Your ${activeYear.label} records stay as they are.`;
+}
+
+/** A student's own target is copied unchanged, and can be below the state's for the next grade. */
+function OwnTargetReminder({ schoolYearId }) {
+  const { activeStudents } = useStudents();
+  const { data: enrollments = [] } = useListEnrollmentsQuery(schoolYearId);
+  const studentIds = enrollments.filter(hasOwnTarget).map(({ studentId }) => studentId);
+  const names = activeStudents.filter(({ id }) => studentIds.includes(id)).map(({ name }) => name);
+  if (names.length === 0) return null;
+  return (
+    <Text variant="label" accent="indigo">
+      You set a separate target for {formatList(names)}. Check that it fits the new year.
+    </Text>
+  );
+}
+
 function RolloverCard({ activeYear, nextYear, isRefreshing }) {
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -37,16 +63,14 @@ function RolloverCard({ activeYear, nextYear, isRefreshing }) {
     showToast(`${startedYear.label} has started`);
   });
 
-  const effect = nextYear.id
-    ? `Each student moves up a grade, stopping at 12. ${nextYear.label} keeps any target and grades you gave it.`
-    : 'Your targets carry over and each student moves up a grade, stopping at 12.';
   return (
     <MessageTile
       icon="school"
       accent="indigo"
       title={`${activeYear.label} ended on ${formatDate(activeYear.endDate, 'MMM d')}`}
-      message={`${effect} Your ${activeYear.label} records stay as they are.`}
+      message={describeRollover(activeYear, nextYear)}
     >
+      <OwnTargetReminder schoolYearId={activeYear.id} />
       {/* The button waits for the refreshed years, so a second tap cannot skip a year. */}
       <Button
         label={`Start ${nextYear.label}`}

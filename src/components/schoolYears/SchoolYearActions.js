@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import { useDispatch } from 'react-redux';
 
+import { getNextSchoolYear } from '../../domain/schoolYears';
 import { formatCount } from '../../domain/text';
+import { useSchoolYears } from '../../hooks/useSchoolYears';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useCountEntriesQuery } from '../../store/endpoints/entries';
 import {
   useActivateSchoolYearMutation,
   useDeleteSchoolYearMutation,
+  useRollOverSchoolYearMutation,
 } from '../../store/endpoints/schoolYears';
 import { schoolYearSelected } from '../../store/selectionSlice';
 import { ListCard } from '../ui/Card';
@@ -23,21 +26,45 @@ function describeDeletion(entryCount) {
   return `${removal} Its ${lessons} in Log under “No school year”.`;
 }
 
-export function SchoolYearActions({ schoolYear, onDeleted }) {
-  const { id, label, startDate, endDate, isActive } = schoolYear;
+/** Activating the year that follows the active one is a rollover, so no grade is left behind. */
+function ActivateYearRow({ schoolYear: { id, label } }) {
   const dispatch = useDispatch();
-  const confirm = useConfirm();
   const showToast = useToast();
-  const { data: counts } = useCountEntriesQuery({ startDate, endDate }, { skip: isActive });
+  const { query, schoolYears } = useSchoolYears();
   const [activateSchoolYear] = useActivateSchoolYearMutation();
-  const [deleteSchoolYear] = useDeleteSchoolYearMutation();
+  const [rollOver] = useRollOverSchoolYearMutation();
+  const isNextYear = getNextSchoolYear(schoolYears).id === id;
 
-  async function activateYear() {
-    const { error } = await activateSchoolYear(id);
+  const [activateYear] = useSubmit(async () => {
+    const { error } = await (isNextYear ? rollOver() : activateSchoolYear(id));
     if (error) return showToast(error.userMessage, 'error');
     dispatch(schoolYearSelected(null));
     showToast(`${label} is now the active year`);
-  }
+  });
+
+  // The row waits for the refreshed years, so a second tap cannot roll over twice.
+  return (
+    <ListRow
+      icon="checkmark-circle"
+      accent="green"
+      title="Make this the active year"
+      subtitle={
+        isNextYear
+          ? 'Home opens on it. Grades you haven’t set move up by one.'
+          : 'Home opens on it. Grades don’t change.'
+      }
+      trailing={null}
+      disabled={query.isFetching}
+      onPress={activateYear}
+    />
+  );
+}
+
+function DeleteYearRow({ schoolYear: { id, label, startDate, endDate }, onDeleted }) {
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { data: counts } = useCountEntriesQuery({ startDate, endDate });
+  const [deleteSchoolYear] = useDeleteSchoolYearMutation();
 
   const [deleteYear] = useSubmit(async () => {
     const isConfirmed = await confirm({
@@ -53,32 +80,30 @@ export function SchoolYearActions({ schoolYear, onDeleted }) {
     onDeleted();
   });
 
-  if (isActive) {
-    return (
-      <Notice
-        tone="success"
-        title="This is the active year"
-        message="To delete it, make another year active first."
-      />
-    );
-  }
+  return <DeleteRow title="Delete school year" onPress={deleteYear} />;
+}
+
+export function SchoolYearActions({ schoolYear, onDeleted }) {
+  const { id, isActive } = schoolYear;
   return (
-    <ListCard>
-      {/* The target screen edits the dates too, so it replaces this form. */}
-      <ListRow
-        icon="flag"
-        title="Target and grades"
-        onPress={() => router.replace({ pathname: '/target', params: { schoolYearId: id } })}
-      />
-      <ListRow
-        icon="checkmark-circle"
-        accent="green"
-        title="Make this the active year"
-        subtitle="Home opens on it. Grades don’t change."
-        trailing={null}
-        onPress={activateYear}
-      />
-      <DeleteRow title="Delete school year" onPress={deleteYear} />
-    </ListCard>
+    <>
+      <ListCard>
+        {/* The target screen edits the dates too, so it replaces this form. */}
+        <ListRow
+          icon="flag"
+          title="Target and grades"
+          onPress={() => router.replace({ pathname: '/target', params: { schoolYearId: id } })}
+        />
+        {!isActive && <ActivateYearRow schoolYear={schoolYear} />}
+        {!isActive && <DeleteYearRow schoolYear={schoolYear} onDeleted={onDeleted} />}
+      </ListCard>
+      {isActive && (
+        <Notice
+          tone="success"
+          title="This is the active year"
+          message="To delete it, make another year active first."
+        />
+      )}
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 
 import { getStudentNameError, normalizeName } from '../../domain/names';
 import {
+  EMPTY_ENROLLMENT,
   hasTargetNumber,
   parseTargetNumbers,
   parseValidTargetNumbers,
@@ -12,7 +13,7 @@ import { useFormState } from '../../hooks/useFormState';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import { useStudents } from '../../hooks/useStudents';
 import { useSubmit } from '../../hooks/useSubmit';
-import { NO_ENROLLMENT, useYearTarget } from '../../hooks/useYearTarget';
+import { useYearTarget } from '../../hooks/useYearTarget';
 import { useCreateStudentMutation, useUpdateStudentMutation } from '../../store/endpoints/students';
 import { RequirementTiles } from '../targets/RequirementTiles';
 import { TargetNumberFields, toNumberValues } from '../targets/TargetNumberFields';
@@ -51,7 +52,7 @@ export function StudentFormScreen({ studentId, schoolYearId }) {
 function StudentTargetFields({ form, schoolYear, target }) {
   const { grade } = form.values;
   const { days, hours } = parseValidTargetNumbers(form.values);
-  const yearRequirement = resolveRequirement(target, { ...NO_ENROLLMENT, grade });
+  const yearRequirement = resolveRequirement(target, { ...EMPTY_ENROLLMENT, grade });
   const requirement = resolveRequirement(target, {
     grade,
     daysOverride: days,

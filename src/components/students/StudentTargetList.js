@@ -1,18 +1,23 @@
 import { router } from 'expo-router';
 
 import { formatGrade } from '../../domain/grades';
-import { formatRequirement, hasGradeBands, resolveRequirement } from '../../domain/targets';
+import {
+  formatRequirement,
+  hasGradeBands,
+  hasOwnTarget,
+  resolveRequirement,
+} from '../../domain/targets';
 import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 function describeEnrollment(target, enrollment) {
-  const { grade, daysOverride, hoursOverride } = enrollment;
+  const { grade } = enrollment;
   const missingGradeLabel = hasGradeBands(target.stateRule) ? 'No grade yet' : null;
   return [
     grade === null ? missingGradeLabel : formatGrade(grade),
     formatRequirement(resolveRequirement(target, enrollment)),
-    (daysOverride ?? hoursOverride) && 'Own target',
+    hasOwnTarget(enrollment) && 'Own target',
   ]
     .filter(Boolean)
     .join(' · ');

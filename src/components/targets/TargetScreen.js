@@ -2,6 +2,7 @@ import { formatDate } from '../../domain/dates';
 import {
   buildTarget,
   chooseStateRule,
+  EMPTY_ENROLLMENT,
   findStateRule,
   getCustomNumbers,
   hasGradeBands,
@@ -14,7 +15,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormState } from '../../hooks/useFormState';
 import { useStudents } from '../../hooks/useStudents';
 import { useSubmit } from '../../hooks/useSubmit';
-import { NO_ENROLLMENT, useYearTarget } from '../../hooks/useYearTarget';
+import { useYearTarget } from '../../hooks/useYearTarget';
 import { useUpdateTargetMutation } from '../../store/endpoints/targets';
 import { DateRangeFields } from '../schoolYears/DateRangeFields';
 import { useDateRangeApproval } from '../schoolYears/useDateRangeApproval';
@@ -61,7 +62,7 @@ function StateNumbers({ target }) {
   const { stateRule } = target;
   if (hasGradeBands(stateRule)) return <GradeBandList stateRule={stateRule} />;
   if (!hasTargetNumber(stateRule)) return null;
-  return <RequirementTiles requirement={resolveRequirement(target, NO_ENROLLMENT)} />;
+  return <RequirementTiles requirement={resolveRequirement(target, EMPTY_ENROLLMENT)} />;
 }
 
 function TargetForm({ students, schoolYear, target, getEnrollment }) {

@@ -139,14 +139,25 @@ export const scenes = [
   },
   {
     name: 'school-years-rollover',
-    path: '/school-years',
+    path: '/students',
     dataset: 'newFamily',
     datasetOverrides: { yearCount: 3 },
     async prepare(page) {
+      await pressButton(page, /^Ada/);
+      await page.getByRole('switch', { name: 'Own target for this student' }).click();
+      await page.getByRole('textbox', { name: 'Hours' }).fill('500');
+      await pressButton(page, 'Save student');
+      await page.getByText('Ada saved').waitFor();
       await page.addInitScript(`globalThis.previewOptions.now = '${AFTER_YEAR_END}'`);
-      await page.reload();
+      await page.goto('/school-years');
       await page.getByRole('button', { name: 'Start 2027–28' }).waitFor();
     },
+  },
+  {
+    name: 'school-year-active',
+    path: '/school-years',
+    dataset: 'newFamily',
+    prepare: (page) => pressButton(page, /^2026–27/),
   },
   { name: 'school-year-new', path: '/school-years/new', dataset: 'newFamily' },
   {
