@@ -5,18 +5,30 @@ import { parseArgs } from 'node:util';
 
 import { toDate } from '../src/domain/dates';
 import { assertFileSize, matchColumns, parseRows, readTable } from '../src/domain/import';
+import { isLongEntry } from '../src/domain/import/limits';
+import { getDefaultSchoolYearRange, getSchoolYearLabel } from '../src/domain/schoolYears';
 
 const USAGE =
-  'Usage: npm run -s import:preview -- FILE [--student NAME] [--day-first | --month-first]';
+  'Usage: npm run -s import:preview -- FILE [--student NAME] [--day-first | --month-first] [--start-year YYYY] [--fill-down]';
 const OPTIONS = {
   student: { type: 'string' },
   'day-first': { type: 'boolean' },
   'month-first': { type: 'boolean' },
+  'start-year': { type: 'string' },
+  'fill-down': { type: 'boolean' },
 };
 
 function getDateOrder(values) {
   if (values['day-first']) return 'dayFirst';
   return values['month-first'] ? 'monthFirst' : undefined;
+}
+
+/** Returns the school year that starts on July 1 of startYear. */
+function getSchoolYear(startYear) {
+  if (startYear === undefined) return undefined;
+  if (!/^\d{4}$/.test(startYear)) throw new Error(`--start-year ${startYear} is not YYYY`);
+  const range = getDefaultSchoolYearRange(`${startYear}-07-01`);
+  return { ...range, label: getSchoolYearLabel(range) };
 }
 
 /** Prints to stderr what the app's preview says beside the lessons. */
@@ -31,6 +43,9 @@ function printRemarks({ entries, skippedRows, dateReading }) {
   for (const { lineNumber, roundedFrom, hours } of entries) {
     if (roundedFrom) console.error(`Line ${lineNumber} rounded: ${roundedFrom} to ${hours} h`);
   }
+  for (const { lineNumber, hours } of entries.filter(isLongEntry)) {
+    console.error(`Line ${lineNumber} is unusually long: ${hours} h`);
+  }
 }
 
 function printPreview() {
@@ -44,6 +59,8 @@ function printPreview() {
     columns: matchColumns(table),
     studentName: values.student,
     dateOrder: getDateOrder(values),
+    schoolYear: getSchoolYear(values['start-year']),
+    shouldFillDown: values['fill-down'],
     today: toDate(Date.now()),
   });
 

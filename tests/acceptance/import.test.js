@@ -123,6 +123,34 @@ test('asks for the order of dates with periods', async () => {
   expect(screen.getByText(/01\.09\.2026 is Sep 1, 2026/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['Use 2026–27', '2026-09-14'],
+  ['Use 2025–26', '2025-09-14'],
+])('completes a date without a year after %s', async (buttonName, date) => {
+  const context = await createTestContext();
+  await previewLines(context, [CSV_HEADER, '14-Sep,Ada,Math,1,']);
+
+  await press(buttonName);
+  await press('Import 1 lesson');
+
+  expect(await listStoredEntries(context)).toMatchObject([{ date }]);
+});
+
+test('keeps the chosen year when empty dates are then filled from above', async () => {
+  await previewLines(await createTestContext(), [CSV_HEADER, '9/14,Ada,Math,1,', ',,Art,1,']);
+
+  await press('Use 2026–27');
+  await press('Use the row above');
+
+  expect(screen.getByText('2 h · Sep 14, 2026')).toBeOnTheScreen();
+});
+
+test('warns of a lesson over six hours', async () => {
+  await previewLines(await createTestContext(), [CSV_HEADER, '2026-09-01,Ada,Math,10:00,']);
+
+  expect(screen.getByText(/^1 lesson is over 6 hours/)).toBeOnTheScreen();
+});
+
 test('shows a rejected row with its line number and reason', async () => {
   await previewLines(await createTestContext(), [CSV_HEADER, ROW, '', '2026-09-01,Ada,Math,lots,']);
 

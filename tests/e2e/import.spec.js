@@ -1,4 +1,4 @@
-import { showPreview } from './scenes/import';
+import { showPreview } from './support/import';
 import { expect, openPreview, pressButton, test } from './support/preview';
 
 test('scrolls to the last of 5,000 rejected rows without rendering them all', async ({ page }) => {

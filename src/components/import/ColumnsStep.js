@@ -56,8 +56,16 @@ function PreviewButtons({ error, isBusy, showPreview }) {
   const buttonProps = { variant: 'secondary', disabled: isBusy };
   return (
     <>
-      <Button {...buttonProps} label="Month first" onPress={() => showPreview('monthFirst')} />
-      <Button {...buttonProps} label="Day first" onPress={() => showPreview('dayFirst')} />
+      <Button
+        {...buttonProps}
+        label="Month first"
+        onPress={() => showPreview({ dateOrder: 'monthFirst' })}
+      />
+      <Button
+        {...buttonProps}
+        label="Day first"
+        onPress={() => showPreview({ dateOrder: 'dayFirst' })}
+      />
     </>
   );
 }

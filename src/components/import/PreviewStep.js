@@ -1,4 +1,3 @@
-import { formatDate } from '../../domain/dates';
 import { formatCount, formatNumber } from '../../domain/text';
 import { usePlan } from '../../hooks/usePlan';
 import { Button } from '../ui/Button';
@@ -9,33 +8,10 @@ import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { LessonsTile } from './LessonsTile';
 import { NewRecordsSection } from './NewRecordsSection';
+import { ReadingNotices } from './ReadingNotices';
 import { RejectedRowsSection } from './RejectedRowsSection';
 import { ROW_LISTS } from './rowLists';
 import { StepScreen } from './StepScreen';
-
-const DATE_ORDERS = {
-  monthFirst: { label: 'month first', otherOrder: 'dayFirst' },
-  dayFirst: { label: 'day first', otherOrder: 'monthFirst' },
-};
-
-function DateOrderNotice({ dateReading: { order, isCertain, example }, isBusy, onChange }) {
-  const { label, otherOrder } = DATE_ORDERS[order];
-  return (
-    <Notice
-      icon="calendar-outline"
-      message={`Dates are read ${label}: ${example.text} is ${formatDate(example.date)}.`}
-    >
-      {!isCertain && (
-        <Button
-          variant="plain"
-          disabled={isBusy}
-          label={`Read ${DATE_ORDERS[otherOrder].label}`}
-          onPress={() => onChange(otherOrder)}
-        />
-      )}
-    </Notice>
-  );
-}
 
 function FreeLimitNotice({ entryCount }) {
   const { remainingEntryCount } = usePlan();
@@ -87,9 +63,14 @@ function NothingNewState({ hasPresentEntries }) {
   );
 }
 
+/** True while an answer to one of ReadingNotices may turn rejected rows into lessons. */
+function hasOpenQuestion({ yearlessDateText, fillableRowCount }, { schoolYear, shouldFillDown }) {
+  return (yearlessDateText !== null && !schoolYear) || (fillableRowCount > 0 && !shouldFillDown);
+}
+
 export function PreviewStep({ flow, onOpenList }) {
-  const { preview, error, isBusy, showPreview, save, closePreview, closeFile } = flow;
-  const { newEntries, presentEntries, rejectedRows, dateReading } = preview;
+  const { preview, error, isBusy, save, closePreview, closeFile } = flow;
+  const { newEntries, presentEntries, rejectedRows } = preview;
   const entryCount = newEntries.length;
   const footer =
     entryCount > 0 ? (
@@ -107,15 +88,12 @@ export function PreviewStep({ flow, onOpenList }) {
 
   return (
     <StepScreen title="Preview" onBack={closePreview} footer={footer}>
-      {entryCount > 0 ? (
-        <LessonsTile entries={newEntries} />
-      ) : (
+      {entryCount > 0 && <LessonsTile entries={newEntries} />}
+      {entryCount === 0 && !hasOpenQuestion(preview, flow.options) && (
         <NothingNewState hasPresentEntries={presentEntries.length > 0} />
       )}
+      <ReadingNotices flow={flow} />
       <FreeLimitNotice entryCount={entryCount} />
-      {dateReading && (
-        <DateOrderNotice dateReading={dateReading} isBusy={isBusy} onChange={showPreview} />
-      )}
       <RowListsSection preview={preview} onOpenList={onOpenList} />
       <NewRecordsSection title="Will also be added" plan={preview} />
       <RejectedRowsSection rows={rejectedRows} onOpenList={onOpenList} />

@@ -1,6 +1,7 @@
 import { formatDate } from '../../domain/dates';
 import { formatExactHours } from '../../domain/hours';
 import { getExcerpt } from '../../domain/import/cellText';
+import { isLongEntry, LONG_ENTRY_HOURS } from '../../domain/import/limits';
 
 function describeEntry({ date, student, subject, hours, notes }) {
   return {
@@ -43,6 +44,14 @@ export const ROW_LISTS = {
     accent: 'amber',
     getRows: (preview) => preview.newEntries.filter((entry) => entry.roundedFrom),
     describeRow: describeRoundedEntry,
+  },
+  long: {
+    title: `Over ${LONG_ENTRY_HOURS} hours`,
+    subtitle: 'Imported as written',
+    icon: 'hourglass',
+    accent: 'amber',
+    getRows: (preview) => preview.newEntries.filter(isLongEntry),
+    describeRow: describeEntry,
   },
   present: {
     title: 'Already in Hearthbook',

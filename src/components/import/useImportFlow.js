@@ -42,12 +42,14 @@ export function useImportFlow() {
     setError(null);
   }
 
-  const [showPreview, isPreviewing] = useSubmit(async (dateOrder) => {
+  const [showPreview, isPreviewing] = useSubmit(async (changes) => {
+    const nextOptions = { ...options, ...changes };
     const { data, error: previewError } = await dispatch(
-      runService((services) => services.import.preview(file.table, { ...options, dateOrder })),
+      runService((services) => services.import.preview(file.table, nextOptions)),
     );
     setError(previewError);
     setPreview(data);
+    if (data) setOptions(nextOptions);
   });
 
   const [save, isSaving] = useSubmit(async () => {

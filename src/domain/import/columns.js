@@ -1,13 +1,16 @@
 import { MAX_ENTRY_HOURS, parseDecimal } from '../hours';
 import { getCell, getExcerpt } from './cellText';
+import { LONG_ENTRY_HOURS } from './limits';
 
 /** The usual headers of each field, the preferred one first. `duration` names no unit. */
 const HEADER_NAMES = {
-  date: 'date, lesson date, date of lesson, school date, date completed, day, when',
+  date: 'date, lesson date, date of lesson, school date, date completed, day, when, timestamp',
   student: 'student, student name, child, child name, pupil, learner, kid, name, first name, who',
   subject: 'subject, subject name, subject area, course, course name, class, topic',
   hours: 'hours, hrs, h',
   minutes: 'minutes, mins',
+  totalHours: 'total hours, total hrs',
+  totalMinutes: 'total minutes, total mins',
   duration: 'duration, time spent, length, how long, total time, time',
   notes: `notes, lesson notes, description, what we did, what was covered, details, comments,
     activity, activities, assignment, lesson, memo, remarks, topic`,
@@ -15,6 +18,9 @@ const HEADER_NAMES = {
 const FIELDS = Object.keys(HEADER_NAMES);
 
 const UNIT_PATTERN = /\b(hour|hr|h|minute|min)\b/;
+/** Marks a column of hours that are not a lesson's length, such as "Hours remaining". */
+const OTHER_QUANTITY_PATTERN =
+  /\b(cumulative|running|ytd|to date|so far|remaining|left|planned|goal|target|required|credit|start|end)\b/;
 
 /** Gives lowercase singular words without punctuation: "Child’s_Name:" becomes "child name". */
 function getHeaderKey(header) {
@@ -29,7 +35,9 @@ function getHeaderKey(header) {
       .trim();
   // A header that names a unit, such as "Time (min)", is that unit's column whatever else it says.
   const unit = /\d/.test(words) ? undefined : toKey(words).match(UNIT_PATTERN)?.[1];
-  return unit ?? toKey(words.replace(/\(.*\)/, ''));
+  if (!unit) return toKey(words.replace(/\(.*\)/, ''));
+  if (OTHER_QUANTITY_PATTERN.test(toKey(words))) return '';
+  return /\btotal\b/.test(toKey(words)) ? `total ${unit}` : unit;
 }
 
 const HEADER_KEYS = Object.fromEntries(
@@ -54,15 +62,41 @@ function holdsMinutes(rows, columnIndex) {
   return numbers.filter((number) => number > MAX_ENTRY_HOURS).length > numbers.length / 2;
 }
 
+function holdsTimesOfDay(rows, columnIndex) {
+  const clockHours = rows
+    .map((row) => getCell(row, columnIndex).match(/^(\d\d?):\d\d/)?.[1])
+    .filter(Boolean);
+  return clockHours.filter((hour) => Number(hour) > LONG_ENTRY_HOURS).length > rows.length / 2;
+}
+
+/** A "Total hours" column may add up several lessons, so it is used only when no other is. */
+function matchDurationColumns({ hours, minutes, duration, totalHours, totalMinutes }, rows) {
+  if (hours !== null || minutes !== null) return { hours, minutes };
+  if (duration === null || holdsTimesOfDay(rows, duration)) {
+    return { hours: totalHours, minutes: totalMinutes };
+  }
+  return holdsMinutes(rows, duration)
+    ? { hours: null, minutes: duration }
+    : { hours: duration, minutes: null };
+}
+
 /** Proposes a column index, or null, for date, student, subject, hours, minutes and notes. */
 export function matchColumns({ headers, rows }) {
   const keys = headers.map(getHeaderKey);
-  const { duration, ...columns } = Object.fromEntries(
-    FIELDS.map((field) => [field, findColumn(keys, field)]),
-  );
-  if (columns.notes === columns.subject) columns.notes = null;
-  if (duration !== null && columns.hours === null && columns.minutes === null) {
-    columns[holdsMinutes(rows, duration) ? 'minutes' : 'hours'] = duration;
-  }
-  return columns;
+  const indexes = Object.fromEntries(FIELDS.map((field) => [field, findColumn(keys, field)]));
+  const { date, student, subject, notes } = indexes;
+  return {
+    date,
+    student,
+    subject,
+    ...matchDurationColumns(indexes, rows),
+    notes: notes === subject ? null : notes,
+  };
+}
+
+/** True for the header of a table of lessons, and false for a summary's, which has no date. */
+export function isLessonHeader(cells) {
+  if (cells.some((cell) => /\d/.test(cell))) return false;
+  const { date, subject } = matchColumns({ headers: cells, rows: [] });
+  return date !== null && subject !== null;
 }

@@ -7,7 +7,7 @@ const FRACTION_CHARACTERS = { '¼': ' 1/4', '½': ' 1/2', '¾': ' 3/4' };
 
 const FRACTION = /^(?:(\d+)\s+)?(\d)\/([1-9])$/;
 const SCIENTIFIC = /^\d(\.\d+)?e[+-]\d+$/;
-const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:\s*(?:hours?|hrs?|h))?$/;
+const CLOCK = /^(\d*):([0-5]\d)(?::([0-5]\d))?(?:\s*(?:hours?|hrs?|h))?$/;
 const MINUTES_ONLY = /^([\d\s.,/]+)(?:minutes?|mins?|m)\.?$/;
 const HOURS_AND_MINUTES =
   /^([\d\s.,/]+)(?:hours?|hrs?|h)\.?(?:[,\s]*(?:and\s)?([0-5]?\d)\s*(?:minutes?|mins?|m)?\.?)?$/;

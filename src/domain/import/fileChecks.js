@@ -34,6 +34,13 @@ export function createEmptyRefusal() {
   );
 }
 
+export function createSecondHeaderRefusal(lineNumber) {
+  return createRefusal(
+    `A different header is at lineNumber ${lineNumber}`,
+    `Line ${formatNumber(lineNumber)} starts a second table with different columns. Give both tables the same columns, or save each as its own file.`,
+  );
+}
+
 export function assertRowCount(rowCount) {
   if (rowCount === 0) throw createEmptyRefusal();
   if (rowCount <= MAX_ROW_COUNT) return;

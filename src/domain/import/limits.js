@@ -11,3 +11,10 @@ export const MAX_NEW_SUBJECT_COUNT = 200;
 
 /** An earlier year is a typing error, which would otherwise add a school year. */
 export const MIN_YEAR = 1990;
+
+/** A longer lesson is valid, but is often a time of day or a number of minutes read as hours. */
+export const LONG_ENTRY_HOURS = 6;
+
+export function isLongEntry({ hours }) {
+  return hours > LONG_ENTRY_HOURS;
+}

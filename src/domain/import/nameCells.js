@@ -3,12 +3,15 @@ import { getNameKey, getStudentNameError, getSubjectNameError, normalizeName } f
 import { quoteCell } from './cellText';
 
 /** Spreadsheet errors (#REF!), ditto marks and other substitutes for a missing name. */
-const PLACEHOLDER = /^(#n\/a|#[a-z/0]+[!?]|n\/a|null|[-–—?"”]+)$/i;
-const NAME_SEPARATOR = /[,;&+/]|\band\b/i;
+const PLACEHOLDER = /^(#n\/a|#[a-z/0]+[!?]|n\/a|null|same|ditto|[-–—?"”]+)$/i;
+const NAME_SEPARATOR = /[,;&+/]/;
+const GROUP_NAME =
+  /\s(&|\+|and)\s|^(both|all|everyone|everybody|((both|all|the) )?(kids|children|students))$/i;
 
 function parseNameCell(text, noun, getNameError) {
   if (text === '') return { error: `The ${noun} is empty. Give every row its own ${noun}.` };
-  if (PLACEHOLDER.test(text)) return { error: `${quoteCell(text)} isn’t a ${noun}’s name.` };
+  if (PLACEHOLDER.test(text))
+    return { error: `${quoteCell(text)} isn’t a ${noun}’s name. Write the name itself.` };
   const name = normalizeName(unescapeCell(text));
   const error = getNameError(name);
   return error ? { error: `The ${noun} ${quoteCell(name)} can’t be used. ${error}` } : { name };
@@ -19,10 +22,10 @@ export function parseSubjectCell(text) {
   return parseNameCell(text, 'subject', getSubjectNameError);
 }
 
-/** Like parseSubjectCell. A cell such as "Ada & Ben" that lists two of knownKeys is an error. */
+/** Like parseSubjectCell. A group ("Both", "Ada & Ben") or a list of knownKeys is an error. */
 export function parseStudentCell(text, knownKeys) {
   const knownNames = text.split(NAME_SEPARATOR).filter((name) => knownKeys.has(getNameKey(name)));
-  if (knownNames.length >= 2) {
+  if (knownNames.length >= 2 || GROUP_NAME.test(text)) {
     return { error: `${quoteCell(text)} names more than one student. Give each one a row.` };
   }
   return parseNameCell(text, 'student', getStudentNameError);

@@ -3,11 +3,14 @@ import { getNotesError } from '../entries';
 import { assertValid } from '../errors';
 import { getNameKey } from '../names';
 import { getCell, getExcerpt } from './cellText';
-import { parseDateCell, resolveDateOrder } from './dateCells';
+import { isLessonHeader } from './columns';
+import { findYearlessDate, parseDateCell, resolveDateOrder } from './dateCells';
 import { parseDurationCells } from './durationCells';
+import { createSecondHeaderRefusal } from './fileChecks';
+import { fillDown } from './fillDown';
 import { memoize } from './memoize';
 import { parseStudentCell, parseSubjectCell } from './nameCells';
-import { getSkipReason, hasTotalLabel } from './skippedRows';
+import { getSkipReason, isTotalRow } from './skippedRows';
 
 function parseNotesCell(text) {
   const notes = unescapeCell(text).normalize('NFC').trim();
@@ -33,10 +36,10 @@ function listDistinctCells({ rows, headerLineNumber }, columnIndex) {
 }
 
 /** Returns a function from a row to { entry }, or to the first { field, error }. */
-function createRowParser(table, { columns, studentName, storedNames = [], dateOrder, today }) {
+function createRowParser(table, { columns, studentName, storedNames = [], ...dateOptions }) {
   const fileNames = listDistinctCells(table, columns.student).map(({ text }) => text);
   const knownKeys = new Set([...storedNames, ...fileNames].map(getNameKey));
-  const parseDate = memoize((text) => parseDateCell(text, dateOrder, today));
+  const parseDate = memoize((text) => parseDateCell(text, dateOptions));
   const parseStudent = memoize((text) =>
     storedNames.includes(text) ? { name: text } : parseStudentCell(text, knownKeys),
   );
@@ -77,11 +80,12 @@ function assertColumnsMatched({ date, student, subject, hours, minutes }, studen
   assertValid({
     date: date === null && 'No single column is named Date. Choose the one with the dates.',
     subject:
-      subject === null && 'No single column is named Subject. Choose the one with the subjects.',
+      subject === null &&
+      'No single column is named Subject. Choose the one with the subjects. If each subject has its own column, rearrange the sheet to one row for each lesson.',
     hours:
       hours === null &&
       minutes === null &&
-      'No single column is named Hours or Minutes. Choose the one with each lesson’s length.',
+      'No single column is named Hours or Minutes. Choose the one with each lesson’s length, or add one. Start and end times aren’t read.',
     student:
       student === null &&
       !studentName &&
@@ -89,32 +93,48 @@ function assertColumnsMatched({ date, student, subject, hours, minutes }, studen
   });
 }
 
-/**
- * Sorts every row of table into entries, rejectedRows or skippedRows. options holds columns, today,
- * and optionally studentName (without a student column), storedNames (the app's students) and
- * dateOrder ('monthFirst' or 'dayFirst', when the dates allow both).
- */
-export function parseRows(table, options) {
-  const { columns, studentName, dateOrder } = options;
-  assertColumnsMatched(columns, studentName);
-  const dateReading = resolveDateOrder(listDistinctCells(table, columns.date), dateOrder);
-  const parseRow = createRowParser(table, { ...options, dateOrder: dateReading?.order });
-
+function classifyRows(rows, table, options) {
+  const { columns } = options;
+  const parseRow = createRowParser(table, options);
   const entries = [];
   const rejectedRows = [];
   const skippedRows = [];
-  for (const row of table.rows) {
-    const isTotal = hasTotalLabel(row, columns);
+  for (const row of rows) {
+    const isTotal = isTotalRow(row, columns);
     const { entry, field, error } = parseRow(row);
     if (entry && !isTotal) {
       entries.push(entry);
       continue;
     }
-    const { lineNumber } = row;
-    const excerpt = getExcerpt(row.cells.filter(Boolean).join(' · '));
+    const { lineNumber, cells } = row;
+    const excerpt = getExcerpt(cells.filter(Boolean).join(' · '));
     const skipReason = isTotal ? 'A total' : getSkipReason(row, table, columns);
     if (skipReason) skippedRows.push({ lineNumber, excerpt, reason: skipReason });
+    else if (isLessonHeader(cells)) throw createSecondHeaderRefusal(lineNumber);
     else rejectedRows.push({ lineNumber, excerpt, field, reason: error });
   }
-  return { entries, rejectedRows, skippedRows, dateReading };
+  return { entries, rejectedRows, skippedRows };
+}
+
+/**
+ * Sorts every row of table into entries, rejectedRows or skippedRows. options holds columns, today,
+ * storedNames (the app's students) and the parent's answers, all optional:
+ * - studentName, without a student column
+ * - dateOrder ('monthFirst' or 'dayFirst'), when dateReading is not certain
+ * - schoolYear, when the result has a yearlessDateText
+ * - shouldFillDown, when the result has a fillableRowCount
+ */
+export function parseRows(table, options) {
+  const { columns, studentName, shouldFillDown } = options;
+  assertColumnsMatched(columns, studentName);
+  const dateCells = listDistinctCells(table, columns.date);
+  const dateReading = resolveDateOrder(dateCells, options);
+  const filled = fillDown(table, columns);
+  const rows = shouldFillDown ? filled.rows : table.rows;
+  return {
+    ...classifyRows(rows, table, { ...options, dateOrder: dateReading?.order }),
+    dateReading,
+    yearlessDateText: findYearlessDate(dateCells),
+    fillableRowCount: filled.filledRowCount,
+  };
 }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { countNamedFields } from './columns';
-import { hasDateShape } from './dateCells';
+import { hasDateShape } from './dateParts';
 import {
   assertLineLimits,
   assertReadableRow,

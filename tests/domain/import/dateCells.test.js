@@ -29,6 +29,8 @@ test.each([
   ['26-09-14', /isn’t a full date/],
   ['2026-09-15T02:00:00Z', /isn’t a full date/],
   ['46279', /Format the column as dates/],
+  ['Sep-26', /isn’t a full date/],
+  ['Mon 9/15/2026', /would be Tuesday, Sep 15, 2026/],
   ['2026-02-30', /isn’t a day on the calendar/],
   ['1926-09-14', /before 1990/],
   ['2027-01-22', /in the future/],
@@ -72,4 +74,33 @@ test('asks for the order of dates with periods', () => {
   expect(getRefusalMessage(() => parseDates(['01.09.2026']))).toMatch(
     /could be Jan 9, 2026 or Sep 1, 2026/,
   );
+});
+
+describe('without a year', () => {
+  const schoolYear = { startDate: '2026-07-01', endDate: '2027-06-30', label: '2026–27' };
+
+  test('returns an example for the question about the year', () => {
+    expect(parseDates(['9/1/2026', 'Mon 9/14']).yearlessDateText).toBe('Mon 9/14');
+  });
+
+  test.each([
+    ['9/14', '2026-09-14'],
+    ['Mon 9/14', '2026-09-14'],
+    ['14-Sep', '2026-09-14'],
+    ['September 14th', '2026-09-14'],
+    ['7/1', '2026-07-01'],
+    ['1/5', '2027-01-05'],
+  ])('reads %s in schoolYear as %s', (text, date) => {
+    expect(parseDates([text], { schoolYear }).entries).toMatchObject([{ date }]);
+  });
+
+  test.each([
+    ['a weekday of another year', 'Sun 9/14', {}, /would be Monday, Sep 14, 2026/],
+    ['a date outside a short year', '8/20', { startDate: '2026-09-01' }, /isn’t one day of/],
+    ['a date that a long year has twice', '7/20', { endDate: '2027-08-31' }, /isn’t one day of/],
+  ])('rejects %s', (_description, text, range, reason) => {
+    const { rejectedRows } = parseDates([text], { schoolYear: { ...schoolYear, ...range } });
+
+    expect(rejectedRows).toMatchObject([{ reason: expect.stringMatching(reason) }]);
+  });
 });

@@ -25,6 +25,10 @@ test.each([
   expect(parseDurationCells(hoursText, minutesText).hours).toBe(1.5);
 });
 
+test('reads :45 as 45 minutes', () => {
+  expect(parseDurationCells(':45', '').hours).toBe(0.75);
+});
+
 test('rounds to a quarter hour and keeps the original value', () => {
   expect(parseDurationCells('', '40')).toEqual({ hours: 0.75, isRounded: true, text: '40 min' });
 });

@@ -21,6 +21,14 @@ test.each([
   ['September total,,,4,', 'A total'],
   [',,Subtotal,4,', 'A total'],
   ['2026-09-01,Ada,Daily total,4,', 'A total'],
+  ['2026-09-01,Ada,Total for the day,4,', 'A total'],
+  ['2026-09-01,Ada,Week 1 Total,4,', 'A total'],
+  ['2026-09-01,Ada,TOTAL HRS,4,', 'A total'],
+  ['2026-09-01,Ada total,All,4,', 'A total'],
+  ['2026-09-01,,,4,Total', 'A total'],
+  [',,,4,', 'A time without a lesson, such as a total'],
+  ['2027-05-03,,,,', 'A date without a lesson'],
+  [',Ben,,,', 'A name without a lesson'],
   ['October 2026,,,,', 'A heading'],
   ['Week 3', 'A heading'],
   ['Date,Student,Subject,Hours,Notes', 'The column names again'],
@@ -57,6 +65,9 @@ test('keeps a lesson whose subject and notes contain the word total', () => {
 test.each([
   ['2026-09-01,,Math,1,', 'student', /student is empty/],
   ['2026-09-01,#REF!,Math,1,', 'student', /isn’t a student’s name/],
+  ['2026-09-01,Both,Math,1,', 'student', /more than one student/],
+  ['2026-09-01,Ada and Ben,Math,1,', 'student', /more than one student/],
+  ['2026-09-01,Ada,same,1,', 'subject', /isn’t a subject’s name/],
   ['2026-09-01,Ada,,1,', 'subject', /subject is empty/],
   [`2026-09-01,Ada,${'x'.repeat(31)},1,`, 'subject', /30 characters or fewer/],
   ['2026-09-01,Ada,Math', 'hours', /time is empty/],
@@ -68,12 +79,18 @@ test.each([
   ]);
 });
 
+test('refuses a second table with its columns in another order', () => {
+  const lines = [CSV_HEADER, ROW, 'date,subject,student,hours', '2026-09-01,Math,Ben,1'];
+
+  expect(getRefusalMessage(() => parseLines(lines))).toMatch(/^Line 3 starts a second table/);
+});
+
 test('accepts a delimiter after the last cell', () => {
   expect(parseLines([CSV_HEADER, `${ROW}Fractions,`]).entries).toHaveLength(1);
 });
 
 test('rejects a cell that names two known students', () => {
-  const { rejectedRows } = parseLines([CSV_HEADER, ROW, '2026-09-01,Ada & Ben,Math,1,'], {
+  const { rejectedRows } = parseLines([CSV_HEADER, ROW, '2026-09-01,Ada/Ben,Math,1,'], {
     storedNames: ['Ben'],
   });
 

@@ -77,6 +77,27 @@ describe('columns', () => {
     expect(matchHeaders('Date,Time', `2026-09-01,${value}`)[field]).toBe(1);
   });
 
+  test('leaves a Time column that holds times of day unmatched', () => {
+    const rows = '2026-09-01,9:00\n2026-09-01,10:30\n2026-09-01,1:00';
+
+    expect(matchHeaders('Date,Time', rows)).toMatchObject({ hours: null, minutes: null });
+  });
+
+  test.each(['Cumulative Hours', 'Hours remaining', 'Planned hours', 'Start hour', 'Total hours'])(
+    'prefers Time to %s',
+    (header) => {
+      expect(matchHeaders(`Date,${header},Time`).hours).toBe(2);
+    },
+  );
+
+  test('does not add Total hours to Minutes', () => {
+    expect(matchHeaders('Date,Minutes,Total hours')).toMatchObject({ hours: null, minutes: 1 });
+  });
+
+  test('matches Total hours when no other column has a length', () => {
+    expect(matchHeaders('Date,Total hours').hours).toBe(1);
+  });
+
   test('finds the header below a title that names some fields', () => {
     expect(readText(`Student,Ada,Subject,All\n${CSV_HEADER}\n${ROW}`).headerLineNumber).toBe(2);
   });

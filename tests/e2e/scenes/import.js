@@ -1,3 +1,4 @@
+import { chooseFile, showPreview } from '../support/import';
 import { pressButton } from '../support/preview';
 
 const PATH = '/import';
@@ -14,23 +15,11 @@ const LARGE_LOG = [
   'date,student,subject,hours',
   ...Array.from({ length: 1000 }, () => [
     '2026-03-02,Alexandria Wilhelmina Featherstonehaugh,Comparative World Mythology 2,1',
-    'March 2,Bartholomew Maximilian,Math,1',
+    'Early March,Bartholomew Maximilian,Math,1',
     '2026-03-03,Bartholomew Maximilian,,1',
     '2026-03-04,Bartholomew Maximilian,Math,45',
   ]).flat(),
 ].join('\n');
-
-async function chooseFile(page, content, name = 'School log 2025-26.csv') {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a CSV file');
-  const chooser = await chooserPromise;
-  await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
-
-export async function showPreview(page, content) {
-  await chooseFile(page, content);
-  await pressButton(page, 'Preview import');
-}
 
 export const scenes = [
   { name: 'import-start', path: PATH, dataset: 'newFamily' },
@@ -72,7 +61,13 @@ export const scenes = [
     name: 'import-preview-empty',
     path: PATH,
     dataset: 'newFamily',
-    prepare: (page) => showPreview(page, 'Date,Subject,Hours\nSep 14,Math,1'),
+    prepare: (page) => showPreview(page, 'Date,Subject,Hours\nLast week,Math,1'),
+  },
+  {
+    name: 'import-preview-questions',
+    path: PATH,
+    dataset: 'newFamily',
+    prepare: (page) => showPreview(page, 'Date,Subject,Hours\nMon 9/14,Math,1\n,Art,1\n,PE,1'),
   },
   {
     name: 'import-rejected-rows',
