@@ -1,4 +1,4 @@
-import { containsDate, isValidDate } from './dates';
+import { containsDate, formatDateRange, isValidDate } from './dates';
 import { normalizeName } from './names';
 import { countCharacters } from './text';
 
@@ -19,6 +19,11 @@ export function getReportRangeErrors({ startDate, endDate }, schoolYear) {
 
 export function isWholeYear({ startDate, endDate }, schoolYear) {
   return startDate === schoolYear.startDate && endDate === schoolYear.endDate;
+}
+
+/** Gives "2026–27", or the two dates of a part-year report. */
+export function formatReportPeriod({ range, schoolYear }) {
+  return isWholeYear(range, schoolYear) ? schoolYear.label : formatDateRange(range);
 }
 
 /** Checks the optional parent or school name that a PDF prints. */

@@ -69,7 +69,6 @@ export function createReportService({ database, device }) {
         return {
           dayCount: new Set(dailyTotals.map((day) => day.date)).size,
           entryCount: sumBy(dailyTotals, (day) => day.entryCount),
-
           portfolio: await countEntries(
             connection,
             getReportFilter({ studentId, range, ...options }),

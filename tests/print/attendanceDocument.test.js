@@ -186,6 +186,22 @@ test('the certification of an unfinished year ends today', async () => {
   );
 });
 
+test('the year to date of a period that ends in the future ends today', async () => {
+  const range = { startDate: '2026-12-01', endDate: '2027-02-28' };
+
+  expect(await printLessons({}, [{ date: '2026-12-01' }], range)).toContain(
+    'Year to date, through Jan 21, 2027',
+  );
+});
+
+test('a finished year below its target does not say “yet”', async () => {
+  const context = await createReportContext();
+  await logLessons(context, [{ date: '2026-09-01' }]);
+  context.device.clock.advance(365 * 24 * 60 * 60 * 1000);
+
+  expect(await printAttendance(context)).toContain('Target not reached Measure');
+});
+
 test('names stay text', async () => {
   const context = await createReportContext({
     studentNames: ['<u>Ada</u>'],

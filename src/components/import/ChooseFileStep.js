@@ -10,7 +10,7 @@ import { Section } from '../ui/Section';
 import { COLUMN_FIELDS } from './columnFields';
 
 const EXAMPLES = {
-  date: '9/14/2026 or Sep 14, 2026',
+  date: '9/14/2026, Sep 14 or Mon 9/14',
   student: 'Ada, or leave it out and choose later',
   subject: 'Math, or any subject of your own',
   hours: '1.5, 1:30 or 90 min',

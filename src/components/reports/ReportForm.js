@@ -23,7 +23,7 @@ import { useReportRequest } from './useReportRequest';
 
 export function ReportForm({ settings, subjects }) {
   const { isPaid } = usePlan();
-  const { request, schoolYear, customRange, ...actions } = useReportRequest();
+  const { request, schoolYear, customRange, ...actions } = useReportRequest(subjects);
   const creation = useReportCreation();
   // null while closed; 'edit' from the Names row; 'ask' before the first PDF.
   const [namesSheetMode, setNamesSheetMode] = useState(null);
@@ -59,17 +59,17 @@ export function ReportForm({ settings, subjects }) {
     <TabScreen title="Reports" action={<SchoolYearPill />} footer={footer}>
       <ListCard>
         <ReportStudentRow studentId={request.studentId} onSelect={actions.selectStudent} />
-        <RangeRow
-          schoolYear={schoolYear}
-          customRange={customRange}
-          onChange={actions.setCustomRange}
-        />
         <ListRow
           title="Names"
           icon="home"
           accent="amber"
           value={settings.schoolName || settings.parentName || 'Optional'}
           onPress={() => setNamesSheetMode('edit')}
+        />
+        <RangeRow
+          schoolYear={schoolYear}
+          customRange={customRange}
+          onChange={actions.setCustomRange}
         />
       </ListCard>
       {customRange && (
@@ -88,16 +88,15 @@ export function ReportForm({ settings, subjects }) {
           onChange={actions.setPortfolioOptions}
         />
       )}
-      {isPaid ? (
-        <ReportContents report={REPORT_TYPES.find(({ type }) => type === request.type)} />
-      ) : (
+      {!isPaid && (
         <Notice
           tone="brand"
           icon="sparkles"
           title="Reports are part of the full version"
-          message="They include the lessons you’ve logged."
+          message="Unlock them any time. They’ll include every lesson you’ve logged."
         />
       )}
+      <ReportContents report={REPORT_TYPES.find(({ type }) => type === request.type)} />
       <Notice
         icon="shield-checkmark-outline"
         message="Made on this phone. You choose who gets it."

@@ -40,11 +40,7 @@ function NamesForm({ settings, onContinue, onClose }) {
         These print at the top of your PDFs. You can change them here at any time.
       </Text>
       <SheetTextField label="Parent’s name" autoComplete="name" {...getFieldProps('parentName')} />
-      <SheetTextField
-        label="School name"
-
-        {...getFieldProps('schoolName')}
-      />
+      <SheetTextField label="School name" {...getFieldProps('schoolName')} />
       {error && !error.fieldErrors && <Notice tone="error" message={error.userMessage} />}
       <Button label={onContinue ? 'Continue' : 'Save names'} isLoading={isSaving} onPress={save} />
     </>

@@ -21,8 +21,10 @@ export const REPORT_TYPES = [
     format: 'PDF',
     icon: 'images',
     accent: 'violet',
-    formatSize: ({ portfolio }) =>
-      `${formatCount(portfolio.entryCount, 'lesson')} and ${formatCount(portfolio.photoCount, 'photo')}`,
+    formatSize: ({ portfolio: { entryCount, photoCount } }) =>
+      photoCount === 0
+        ? formatCount(entryCount, 'lesson')
+        : `${formatCount(entryCount, 'lesson')} and ${formatCount(photoCount, 'photo')}`,
     contents: ['A cover with a summary', 'Lessons in date order, with notes and photos'],
   },
   {

@@ -13,13 +13,15 @@ const INITIAL_CHOICES = {
 };
 
 /** Holds the parent's choices and derives the request for services.reports from them. */
-export function useReportRequest() {
+export function useReportRequest(subjects) {
   const { viewedYear: schoolYear } = useSchoolYears();
   const { students, activeStudents, selectedStudent } = useStudents();
   const [choices, setChoices] = useState(INITIAL_CHOICES);
   const updateChoices = (changes) => setChoices((previous) => ({ ...previous, ...changes }));
 
-  const { type, isAllStudents, isPhotosOnly, subjectIds, rangesBySchoolYearId } = choices;
+  const { type, isAllStudents, isPhotosOnly, rangesBySchoolYearId } = choices;
+  // A restore can remove a chosen student or subject.
+  const subjectIds = choices.subjectIds.filter((id) => subjects.some((each) => each.id === id));
   const student =
     students.find(({ id }) => id === choices.studentId) ?? selectedStudent ?? activeStudents[0];
   const customRange = rangesBySchoolYearId[schoolYear.id] ?? null;

@@ -53,7 +53,6 @@ export const ATTENDANCE_STYLES = css`
   .grid td.date {
     border: 0.5pt solid #ccc;
   }
-
   .grid td.outside {
     border-left: 0;
     border-right: 0;

@@ -71,11 +71,17 @@ function listNotes({ requirement, yearTotals, absences, subjects }) {
   ].filter(Boolean);
 }
 
+function describeStatus({ heading, isReached }) {
+  if (isReached) return 'Target reached';
+  const { range, schoolYear, preparedOn } = heading;
+  const isFinal = range.endDate === schoolYear.endDate && preparedOn > schoolYear.endDate;
+  return isFinal ? 'Target not reached' : 'Target not reached yet';
+}
+
 export function renderTotalsSection(report) {
-  const { heading, requirement, periodTotals, yearTotals, isReached } = report;
+  const { heading, requirement, periodTotals, yearTotals } = report;
   const measures = listMeasures(requirement);
   const hasTarget = measures.some(({ required }) => required !== null);
-  const status = isReached ? 'Target reached' : 'Target not reached yet';
   const columns = heading.isWholeYear
     ? [{ label: 'Total', totals: yearTotals }]
     : [
@@ -89,7 +95,10 @@ export function renderTotalsSection(report) {
       ${hasTarget && renderTargetCells(measure.getTotal(yearTotals), measure)}
     </tr>`;
   return renderSection(
-    { title: 'Totals', detail: html`<b>${hasTarget ? status : 'No target set'}</b>` },
+    {
+      title: 'Totals',
+      detail: html`<b>${hasTarget ? describeStatus(report) : 'No target set'}</b>`,
+    },
     html`<table class="totals">
         <thead>
           <tr>

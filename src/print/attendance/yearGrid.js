@@ -65,12 +65,14 @@ function renderLegend({ requirement, periodTotals, yearTotals }) {
 
 /** One row for each month of the school year, filled up to the end of the report's range. */
 export function renderYearGrid(report) {
-  const { heading, dailyTotals, yearTotals } = report;
+  const { heading, dailyTotals, yearTotals, recordEndDate } = report;
   const { startDate, endDate } = heading.schoolYear;
   const months = [
     ...groupItems(listDates(startDate, endDate), (date) => date.slice(0, 7)).values(),
   ];
   const marksByDate = buildMarksByDate(report);
+  const totalLabel =
+    recordEndDate === endDate ? 'Total' : `Year to date, through ${formatDate(recordEndDate)}`;
   return renderSection(
     { title: 'Year at a glance' },
     html`<table class="grid">
@@ -85,9 +87,7 @@ export function renderYearGrid(report) {
         <tbody>
           ${months.map((dates) => renderMonthRow(dates, { marksByDate, dailyTotals }))}
           <tr class="total">
-            <th colspan="${DAYS_OF_MONTH.length + 1}">
-              ${heading.isWholeYear ? 'Total' : `Year to date, through ${formatDate(heading.range.endDate)}`}
-            </th>
+            <th colspan="${DAYS_OF_MONTH.length + 1}">${totalLabel}</th>
             <td class="number">${yearTotals.dayCount}</td>
             <td class="number">${formatColumnHours(yearTotals.hours)}</td>
           </tr>

@@ -1,4 +1,4 @@
-import { getReportBaseName } from '../../domain/reports';
+import { formatReportPeriod, getReportBaseName } from '../../domain/reports';
 import {
   ATTENDANCE_TITLE,
   renderAttendanceDocument,
@@ -20,7 +20,7 @@ export async function writeReport(job, request) {
   const file = await mergeParts(job, [part], {
     baseName: getReportBaseName({ ...heading, title: 'Attendance' }),
     studentName: heading.studentName,
-    title: `${ATTENDANCE_TITLE} · ${heading.schoolYear.label}`,
+    title: `${ATTENDANCE_TITLE} · ${formatReportPeriod(heading)}`,
   });
   return [file];
 }

@@ -1,6 +1,6 @@
 import { logError } from '../../domain/errors';
 import { splitIntoBatches, splitIntoVolumes } from '../../domain/portfolioBatches';
-import { getReportBaseName } from '../../domain/reports';
+import { formatReportPeriod, getReportBaseName } from '../../domain/reports';
 import { formatNumber } from '../../domain/text';
 import { PORTFOLIO_TITLE, renderCoverDocument } from '../../print/portfolio/coverDocument';
 import { renderLessonsDocument } from '../../print/portfolio/lessonsDocument';
@@ -75,7 +75,7 @@ async function writeVolume(job, report, { parts, number, count }) {
       ' - ',
     ),
     studentName: heading.studentName,
-    title: [PORTFOLIO_TITLE, heading.schoolYear.label, ...volumeNames].join(' · '),
+    title: [PORTFOLIO_TITLE, formatReportPeriod(heading), ...volumeNames].join(' · '),
   });
   return { ...file, range };
 }
