@@ -1,30 +1,13 @@
 import fs from 'node:fs';
 
 import { attachPhotos } from './support/entryForm';
-import { readPdfPages } from './support/pdf';
 import { expect, openPreview, pressButton, test } from './support/preview';
+import { downloadPages, downloadReport, joinText, removeSpaces } from './support/reports';
 
 const settings = { entitlement: 'lifetime', parentName: 'Maria Okafor', schoolName: 'Maple Hill' };
 
 const openReports = (page, dataset, overrides) =>
   openPreview(page, { path: '/reports', dataset, datasetOverrides: { settings, ...overrides } });
-
-async function downloadReport(page, title) {
-  await page.getByRole('radio', { name: title }).click();
-  const downloadPromise = page.waitForEvent('download', { timeout: 120_000 });
-  await pressButton(page, 'Create and share');
-  const download = await downloadPromise;
-  return { name: download.suggestedFilename(), filePath: await download.path() };
-}
-
-async function downloadPages(page, title) {
-  return readPdfPages((await downloadReport(page, title)).filePath);
-}
-
-const joinText = (pages) => pages.map(({ text }) => text).join(' ');
-
-// Labels are letter-spaced capitals, which text extraction can split at any letter.
-const removeSpaces = (text) => text.replace(/ /g, '');
 
 function expectNumberedLetterPages(pages) {
   pages.forEach(({ size, text }, index) => {
