@@ -7,3 +7,15 @@ export const appState = {
     return () => subscription.remove();
   },
 };
+
+/** Resolves once the app is out of the background, and at once when it already is. */
+export async function waitUntilForeground() {
+  if (AppState.currentState !== 'background') return;
+  await new Promise((resolve) => {
+    const unsubscribe = appState.subscribe((state) => {
+      if (state !== 'active') return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
