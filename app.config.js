@@ -35,7 +35,8 @@ module.exports = {
     },
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a developer's screen, which a link could open outside the lock.
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     [
       'expo-local-authentication',
