@@ -6,6 +6,10 @@ import { listPermissionProblems, readLibraryManifests } from './release/permissi
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
+function formatMegabytes(byteCount) {
+  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
+}
+
 function reportCheck(checkName, problems) {
   console.log(`${problems.length === 0 ? 'ok  ' : 'FAIL'} ${checkName}`);
   for (const problem of problems) console.log(`     ${problem}`);
@@ -24,10 +28,10 @@ reportCheck(
 );
 reportCheck('autolinking', listAutolinkingProblems(nativeModules));
 
-for (const bundle of exportBundles()) {
-  const megabytes = (bundle.byteCount / BYTES_PER_MEGABYTE).toFixed(2);
+for (const { platform, byteCount, assetByteCount, sourcePaths } of exportBundles()) {
+  const sizes = `${formatMegabytes(byteCount)}, assets ${formatMegabytes(assetByteCount)}`;
   reportCheck(
-    `${bundle.platform} bundle: ${megabytes} MB, ${bundle.sourcePaths.length} source files`,
-    listBundleProblems(bundle.sourcePaths),
+    `${platform} bundle: ${sizes}, ${sourcePaths.length} source files`,
+    listBundleProblems(sourcePaths),
   );
 }

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { sumBy } from '../../src/domain/collections';
 import { PROJECT_DIRECTORY, runPackageCommand } from './commands';
 
 const PLATFORMS = ['ios', 'android'];
@@ -11,12 +12,22 @@ const REQUIRED_PATHS = [
   'modules/store-billing/index.js',
   'src/device/billing.js',
 ];
+const FONT_PATH_PATTERN = /\.(otf|ttf)$/;
+const EXPECTED_FONT_NAMES = [
+  'Inter_400Regular.ttf',
+  'Inter_500Medium.ttf',
+  'Inter_600SemiBold.ttf',
+  'Inter_700Bold.ttf',
+  'Ionicons.ttf',
+  // expo-router imports this on Android for native tabs, which the app does not use.
+  'MaterialSymbols_400Regular.ttf',
+];
 
 function readOutput(relativePath) {
   return fs.readFileSync(path.join(PROJECT_DIRECTORY, OUTPUT_DIRECTORY, relativePath));
 }
 
-/** Exports each release bundle and returns { platform, byteCount, sourcePaths } for it. */
+/** Exports each release bundle and returns { platform, byteCount, assetByteCount, sourcePaths }. */
 export function exportBundles() {
   runPackageCommand([
     'expo',
@@ -30,11 +41,12 @@ export function exportBundles() {
   ]);
   const { fileMetadata } = JSON.parse(readOutput('metadata.json'));
   return PLATFORMS.map((platform) => {
-    const bundlePath = fileMetadata[platform].bundle;
+    const { bundle: bundlePath, assets } = fileMetadata[platform];
     const { sources } = JSON.parse(readOutput(`${bundlePath}.map`));
     return {
       platform,
       byteCount: readOutput(bundlePath).length,
+      assetByteCount: sumBy(assets, (asset) => readOutput(asset.path).length),
       sourcePaths: sources.map((source) => source.replace(/^\//, '')),
     };
   });
@@ -46,6 +58,11 @@ export function listBundleProblems(sourcePaths) {
     ...sourcePaths
       .filter((sourcePath) => DEV_PATH_PATTERN.test(sourcePath))
       .map((sourcePath) => `The bundle contains ${sourcePath}`),
+    ...sourcePaths
+      .filter((sourcePath) => FONT_PATH_PATTERN.test(sourcePath))
+      .map((sourcePath) => path.basename(sourcePath))
+      .filter((fontName) => !EXPECTED_FONT_NAMES.includes(fontName))
+      .map((fontName) => `The bundle contains the unexpected font ${fontName}`),
     ...REQUIRED_PATHS.filter((requiredPath) => !sourcePaths.includes(requiredPath)).map(
       (requiredPath) => `The bundle lacks ${requiredPath}`,
     ),

@@ -26,6 +26,12 @@ test.each(['dev/billingFake.js', 'tests/support/photos.js', 'scripts/checkReleas
   },
 );
 
+test('reports a font that the app does not use', () => {
+  expect(listBundleProblems(['node_modules/fonts/Inter_900Black.ttf'])).toContain(
+    'The bundle contains the unexpected font Inter_900Black.ttf',
+  );
+});
+
 test('reports a bundle without the real billing', () => {
   expect(listBundleProblems(['index.js'])).toContain('The bundle lacks src/device/billing.js');
 });
