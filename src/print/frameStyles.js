@@ -1,4 +1,9 @@
 import { css } from './html';
+import { PAGE_MARGINS, PAGE_SIZE } from './pageLayout';
+
+// WebKit prints at 90 pixels an inch, not 96, unless the document is wider than its page, which it
+// then scales to fit. As a minimum width, this gives every renderer the same layout.
+const CONTENT_WIDTH = PAGE_SIZE.width - PAGE_MARGINS.left - PAGE_MARGINS.right;
 
 // Black and gray only, in system fonts: the print renderers cannot load the app's own.
 export const FRAME_STYLES = css`
@@ -12,6 +17,7 @@ export const FRAME_STYLES = css`
     -webkit-text-size-adjust: 100%;
   }
   body {
+    min-width: ${CONTENT_WIDTH}pt;
     font:
       9pt/12pt 'Helvetica Neue',
       Helvetica,

@@ -21,7 +21,5 @@ export function html(strings, ...values) {
   return new Markup(strings.map((string, index) => string + toSource(values[index])).join(''));
 }
 
-/** Tags a style sheet, which takes no values. */
-export function css([source]) {
-  return new Markup(source);
-}
+/** The same tag under the name by which Prettier recognizes a style sheet. */
+export const css = html;

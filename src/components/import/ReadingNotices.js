@@ -60,7 +60,8 @@ function MissingYearNotice({ flow }) {
 }
 
 function FillDownNotice({ flow }) {
-  const { shouldFillDown } = flow.options;
+  const { shouldFillDown, columns } = flow.options;
+  const fieldNames = columns.student === null ? 'date' : 'date or student';
   const { fillableRowCount } = flow.preview;
   return (
     <Notice
@@ -68,8 +69,8 @@ function FillDownNotice({ flow }) {
       icon="arrow-down-outline"
       message={
         shouldFillDown
-          ? `${formatCount(fillableRowCount, 'row takes', 'rows take')} the date or student from above.`
-          : `${formatCount(fillableRowCount, 'row has', 'rows have')} no date or no student. Is it the same as in the row above?`
+          ? `${formatCount(fillableRowCount, 'row takes', 'rows take')} the ${fieldNames} from above.`
+          : `${formatCount(fillableRowCount, 'row has', 'rows have')} no ${fieldNames}. Is it the same as in the row above?`
       }
     >
       <ChoiceButton

@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 export function ReportContents({ report }) {
   return (
     <Card>
-      <Section title="What’s inside">
+      <Section title={report.contentsTitle}>
         {report.contents.map((item) => (
           <Row key={item}>
             <Icon name="checkmark" size={16} accent={report.accent} />

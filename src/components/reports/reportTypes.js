@@ -9,6 +9,7 @@ export const REPORT_TYPES = [
     icon: 'ribbon',
     accent: 'blue',
     formatSize: ({ dayCount }) => `${formatCount(dayCount, 'day')}, ready to sign`,
+    contentsTitle: 'Inside the attendance report',
     contents: [
       'Totals, target and hours by subject',
       'A calendar and a row for each school day',
@@ -25,6 +26,7 @@ export const REPORT_TYPES = [
       photoCount === 0
         ? formatCount(entryCount, 'lesson')
         : `${formatCount(entryCount, 'lesson')} and ${formatCount(photoCount, 'photo')}`,
+    contentsTitle: 'Inside the portfolio',
     contents: ['A cover with a summary', 'Lessons in date order, with notes and photos'],
   },
   {
@@ -34,6 +36,7 @@ export const REPORT_TYPES = [
     icon: 'grid',
     accent: 'teal',
     formatSize: ({ entryCount }) => `${formatCount(entryCount, 'row')}, one for each lesson`,
+    contentsTitle: 'Inside the spreadsheet',
     contents: [
       'Date, student, subject, hours and notes',
       'Opens in Excel, Numbers or Google Sheets',

@@ -94,9 +94,6 @@ export function matchColumns({ headers, rows }) {
   };
 }
 
-/** True for the header of a table of lessons, and false for a summary's, which has no date. */
-export function isLessonHeader(cells) {
-  if (cells.some((cell) => /\d/.test(cell))) return false;
-  const { date, subject } = matchColumns({ headers: cells, rows: [] });
-  return date !== null && subject !== null;
+export function isDateHeader(text) {
+  return HEADER_KEYS.date.includes(getHeaderKey(text));
 }

@@ -3,7 +3,7 @@ import { getNotesError } from '../entries';
 import { assertValid } from '../errors';
 import { getNameKey } from '../names';
 import { getCell, getExcerpt } from './cellText';
-import { isLessonHeader } from './columns';
+import { countNamedFields, isDateHeader } from './columns';
 import { findYearlessDate, parseDateCell, resolveDateOrder } from './dateCells';
 import { parseDurationCells } from './durationCells';
 import { createSecondHeaderRefusal } from './fileChecks';
@@ -11,6 +11,9 @@ import { fillDown } from './fillDown';
 import { memoize } from './memoize';
 import { parseStudentCell, parseSubjectCell } from './nameCells';
 import { getSkipReason, isTotalRow } from './skippedRows';
+
+/** A date, a subject and a length. */
+const REQUIRED_FIELD_COUNT = 3;
 
 function parseNotesCell(text) {
   const notes = unescapeCell(text).normalize('NFC').trim();
@@ -93,9 +96,18 @@ function assertColumnsMatched({ date, student, subject, hours, minutes }, studen
   });
 }
 
+/** Returns a test for a second header, whose rows would parse with their cells in the wrong fields. */
+function createHeaderTest(dateIndex) {
+  const isCachedDateHeader = memoize(isDateHeader);
+  return (row) =>
+    isCachedDateHeader(getCell(row, dateIndex)) &&
+    countNamedFields(row.cells) >= REQUIRED_FIELD_COUNT;
+}
+
 function classifyRows(rows, table, options) {
   const { columns } = options;
   const parseRow = createRowParser(table, options);
+  const isHeader = createHeaderTest(columns.date);
   const entries = [];
   const rejectedRows = [];
   const skippedRows = [];
@@ -110,7 +122,7 @@ function classifyRows(rows, table, options) {
     const excerpt = getExcerpt(cells.filter(Boolean).join(' · '));
     const skipReason = isTotal ? 'A total' : getSkipReason(row, table, columns);
     if (skipReason) skippedRows.push({ lineNumber, excerpt, reason: skipReason });
-    else if (isLessonHeader(cells)) throw createSecondHeaderRefusal(lineNumber);
+    else if (isHeader(row)) throw createSecondHeaderRefusal(lineNumber);
     else rejectedRows.push({ lineNumber, excerpt, field, reason: error });
   }
   return { entries, rejectedRows, skippedRows };

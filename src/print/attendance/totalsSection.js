@@ -4,7 +4,7 @@ import { formatCount, formatNumber } from '../../domain/text';
 import { formatColumnHours, renderSection } from '../frame';
 import { html } from '../html';
 
-function listMeasures({ days, hours, minimumDayHours, coreHours, coreHoursAtHome }) {
+function listMeasureRows({ days, hours, minimumDayHours, coreHours, coreHoursAtHome }) {
   const hasMinimum = minimumDayHours !== null;
   const dayMeasures = [
     {
@@ -80,7 +80,7 @@ function describeStatus({ heading, isReached }) {
 
 export function renderTotalsSection(report) {
   const { heading, requirement, periodTotals, yearTotals } = report;
-  const measures = listMeasures(requirement);
+  const measures = listMeasureRows(requirement);
   const hasTarget = measures.some(({ required }) => required !== null);
   const columns = heading.isWholeYear
     ? [{ label: 'Total', totals: yearTotals }]

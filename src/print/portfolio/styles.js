@@ -91,6 +91,7 @@ export const PORTFOLIO_STYLES = css`
     display: inline-block;
     vertical-align: top;
     box-sizing: content-box;
+    padding: 2pt;
     border: 0.75pt solid #999;
   }
   .photo + .photo {
