@@ -1,5 +1,5 @@
-import { showPreview } from '../scenes/import';
 import { chooseBackupFile, downloadBackup } from '../support/backup';
+import { showPreview } from '../support/import';
 import { chooseState, enterStudent } from '../support/onboarding';
 import { readPdfPages } from '../support/pdf';
 import { expect, openPreview, pressButton, test } from '../support/preview';
