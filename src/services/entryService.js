@@ -107,12 +107,17 @@ export function createEntryService({ database, device, photoMutex }) {
         getEntryErrors({ ...fields, studentIds: [fields.studentId].filter(Boolean) }, latestDate),
       );
 
-      const result = await saveWithPhotos([id], fields.photos, async (connection) => {
+      // A timed draft can outlive another edit, which may have deleted one of its photos.
+      const storedIds = entry.photos.map((photo) => photo.id);
+      const photos = fields.photos.filter(
+        (photo) => !photo.entryId || storedIds.includes(photo.id),
+      );
+      const result = await saveWithPhotos([id], photos, async (connection) => {
         const { studentId } = fields;
         await updateEntry(connection, id, { ...toStoredFields(fields), studentId, updatedAt: now });
         await deletePhotosOfEntry(connection, id);
       });
-      const keptIds = fields.photos.map((photo) => photo.id);
+      const keptIds = photos.map((photo) => photo.id);
       await removeDeletedPhotos(entry.photos.filter((photo) => !keptIds.includes(photo.id)));
       return result;
     },

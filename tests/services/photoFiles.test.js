@@ -74,6 +74,17 @@ test('removes the files of a photo that an edit replaces', async () => {
   expect(await listStoredFiles(context)).toEqual(await listRowPaths(context));
 });
 
+test('does not bring back the row of a photo that another edit deleted', async () => {
+  const context = await createTestContext();
+  const [id] = await logLessons(context, [{ photos: [await createDraftPhoto(context)] }]);
+  const { photos: stalePhotos } = await context.services.entries.get(id);
+  await context.services.entries.update({ id, photos: [] });
+
+  await context.services.entries.update({ id, photos: stalePhotos });
+
+  expect(await listRowPaths(context)).toEqual([]);
+});
+
 test('opens a photo after the documents directory changes its absolute path', async () => {
   const context = await createSiblingLessons();
   const [photo] = (await context.services.entries.get(context.entryIds[0])).photos;
