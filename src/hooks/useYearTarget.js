@@ -1,7 +1,6 @@
+import { EMPTY_ENROLLMENT } from '../domain/targets';
 import { useGetTargetQuery, useListEnrollmentsQuery } from '../store/endpoints/targets';
 import { useSchoolYears } from './useSchoolYears';
-
-export const NO_ENROLLMENT = { grade: null, daysOverride: null, hoursOverride: null };
 
 /** Loads the target and the enrollments of schoolYearId, which defaults to the active year. */
 export function useYearTarget(schoolYearId) {
@@ -14,6 +13,6 @@ export function useYearTarget(schoolYearId) {
     schoolYear,
     target: targetQuery.data,
     getEnrollment: (id) =>
-      enrollmentsQuery.data.find(({ studentId }) => studentId === id) ?? NO_ENROLLMENT,
+      enrollmentsQuery.data.find(({ studentId }) => studentId === id) ?? EMPTY_ENROLLMENT,
   };
 }
