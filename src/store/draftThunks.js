@@ -77,11 +77,10 @@ export function startEditDraft({
   return startDraft({ entryId: id, values, isDateChosen: true });
 }
 
-/** Ends a draft, saved or not: removes it with its timer and its own photo files. */
+/** Ends a draft, saved or not: removes it with its own photo files. */
 export function endDraft(id) {
   return (dispatch, getState, services) => {
     const { photos } = selectDraft(getState(), id).values;
-    if (selectTimer(getState())?.draftId === id) dispatch(timerCleared());
     dispatch(draftRemoved(id));
     return services.drafts.removePhotos(photos);
   };

@@ -8,7 +8,7 @@ export const FONT_ASSETS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBol
 const TABULAR_DIGITS = { fontVariant: ['tabular-nums'] };
 
 export const TEXT_VARIANTS = {
-  display: { fontFamily: 'Inter_700Bold', fontSize: 52, lineHeight: 62, ...TABULAR_DIGITS },
+  display: { fontFamily: 'Inter_700Bold', fontSize: 48, lineHeight: 58, ...TABULAR_DIGITS },
   figure: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 34, ...TABULAR_DIGITS },
   figureTarget: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 20 },
   title: { fontFamily: 'Inter_700Bold', fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },

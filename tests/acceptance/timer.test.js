@@ -118,6 +118,17 @@ test('keeps running while another lesson is logged', async () => {
   expect(screen.getByRole('button', { name: /Timer running/ })).toBeOnTheScreen();
 });
 
+test('offers to stop the timer in place of saving its lesson', async () => {
+  const { device } = await startTimer();
+  device.clock.advance(30 * MINUTE_MS);
+  await press('Back');
+  expect(screen.queryByRole('button', { name: 'Save lesson' })).toBeNull();
+
+  await press('Stop timer and fill in hours');
+
+  expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.5');
+});
+
 test('discarding returns to the draft without hours', async () => {
   const { device } = await startTimer();
   device.clock.advance(30 * MINUTE_MS);

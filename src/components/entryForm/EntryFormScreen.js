@@ -38,7 +38,7 @@ function EntryForm({ draft }) {
     ({ id, archived }) => !archived || (isEditing && draft.initialValues.studentIds.includes(id)),
   );
   const studentIds = students.map(({ id }) => id).filter((id) => values.studentIds.includes(id));
-  const { errors, saveError, isSaving, save } = useSaveDraft(
+  const { errors, saveError, isSaving, isTimed, save } = useSaveDraft(
     draft,
     { ...values, studentIds },
     scrollToField,
@@ -56,6 +56,7 @@ function EntryForm({ draft }) {
           studentCount={studentIds.length}
           error={saveError}
           isSaving={isSaving}
+          isTimed={isTimed}
           isDisabled={photoPicker.progress !== null}
           onSave={save}
         />

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../theme';
+import { useStopTimer } from '../timer/useStopTimer';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -9,7 +10,19 @@ function getSaveLabel(isEditing, studentCount) {
   return studentCount > 1 ? `Save for ${studentCount} students` : 'Save lesson';
 }
 
-export function SaveButtons({ isEditing, studentCount, error, isSaving, isDisabled, onSave }) {
+export function SaveButtons({
+  isEditing,
+  studentCount,
+  error,
+  isSaving,
+  isDisabled,
+  isTimed,
+  onSave,
+}) {
+  const stopTimer = useStopTimer();
+  // Saving under a timer would drop the timed hours for whatever the field holds.
+  if (isTimed)
+    return <Button label="Stop timer and fill in hours" icon="stop" onPress={stopTimer} />;
   return (
     <>
       {error && <Notice tone="error" title="The lesson wasn’t saved" message={error} />}

@@ -78,5 +78,5 @@ export function useSaveDraft(draft, values, scrollToField) {
   // After a refused save, each message follows its field as the parent corrects it.
   const errors = failure?.fieldErrors ? getEntryErrors(values, today) : {};
   const saveError = failure && !failure.fieldErrors ? failure.userMessage : null;
-  return { errors, saveError, isSaving, save };
+  return { errors, saveError, isSaving, isTimed, save };
 }

@@ -1,4 +1,4 @@
-import { formatList } from '../../domain/text';
+import { formatCount, formatList } from '../../domain/text';
 import { useStudents } from '../../hooks/useStudents';
 import { useListSubjectsQuery } from '../../store/endpoints/subjects';
 import { createThemedStyles, getSubjectAccentName, RADIUS, SPACING } from '../../theme';
@@ -6,13 +6,17 @@ import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+const MAX_NAME_COUNT = 3;
+
 /** Names the subject and students of the lesson being timed, as far as the draft has them. */
 export function TimedLessonLabel({ values }) {
   const styles = useStyles();
   const { students } = useStudents();
   const subject = useListSubjectsQuery().data?.find(({ id }) => id === values.subjectId);
   const names = students.filter(({ id }) => values.studentIds.includes(id)).map(({ name }) => name);
-  const label = [subject?.name, formatList(names)].filter(Boolean).join(' · ');
+  const studentLabel =
+    names.length > MAX_NAME_COUNT ? formatCount(names.length, 'student') : formatList(names);
+  const label = [subject?.name, studentLabel].filter(Boolean).join(' · ');
   if (label === '') return null;
   return (
     <Row style={styles.pill}>

@@ -41,9 +41,7 @@ export function TimerDial({ timer }) {
           )}
         </Svg>
       </View>
-      <Text variant="display" maxFontSizeMultiplier={1}>
-        {formatElapsedTime(elapsedSeconds)}
-      </Text>
+      <Text variant="display">{formatElapsedTime(elapsedSeconds)}</Text>
       <Text color="textSecondary" align="center" maxFontSizeMultiplier={1.5} style={styles.caption}>
         {describeElapsedTime(timer, elapsedSeconds)}
       </Text>

@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../../hooks/useDevice';
 import { useDraft } from '../../hooks/useDraft';
 import { getEntryFormHref } from '../../hooks/useEntryForm';
-import { stopTimer } from '../../store/draftThunks';
 import { selectTimer, timerCleared, timerPaused, timerStarted } from '../../store/timerSlice';
 import { SPACING } from '../../theme';
 import { Button } from '../ui/Button';
@@ -15,10 +14,12 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { TimedLessonLabel } from './TimedLessonLabel';
 import { TimerDial } from './TimerDial';
+import { useStopTimer } from './useStopTimer';
 
 export function TimerScreen({ draftId }) {
   const dispatch = useDispatch();
-  const { clock, haptics } = useDevice();
+  const { clock } = useDevice();
+  const stopTimer = useStopTimer();
   const confirm = useConfirm();
   const draft = useDraft(draftId);
   const timer = useSelector(selectTimer);
@@ -30,8 +31,7 @@ export function TimerScreen({ draftId }) {
   const returnToForm = () => router.dismissTo(getEntryFormHref(draftId));
 
   function stop() {
-    dispatch(stopTimer(clock.getNow()));
-    haptics.notifySuccess();
+    stopTimer();
     returnToForm();
   }
 

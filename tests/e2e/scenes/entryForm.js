@@ -1,5 +1,5 @@
 import { attachPhotos } from '../support/entryForm';
-import { pressButton } from '../support/preview';
+import { pickDate, pressButton } from '../support/preview';
 
 const openForm = (page) => pressButton(page, 'New lesson');
 
@@ -50,6 +50,34 @@ export const scenes = [
       await pressButton(page, 'Add subject');
       await page.getByLabel('Subject name').fill('math');
       await pressButton(page, 'Save subject');
+    },
+  },
+  {
+    name: 'form-outside-school-years',
+    async prepare(page) {
+      await fillForm(page);
+      await pressButton(page, 'Other date');
+      await pickDate(page, '2026-05-04');
+      await pressButton(page, 'Save for 3 students');
+      await page.getByRole('dialog', { name: 'Saved outside your school years' }).waitFor();
+    },
+  },
+  {
+    name: 'form-edit',
+    async prepare(page) {
+      await page
+        .getByRole('button', { name: /^\w+, Today/ })
+        .first()
+        .click();
+      await pressButton(page, 'Edit');
+    },
+  },
+  {
+    name: 'form-after-long-timer',
+    configureDevice: exposeClock,
+    async prepare(page) {
+      await startTimer(page, 16 * 60);
+      await pressButton(page, 'Stop');
     },
   },
   {
