@@ -71,10 +71,9 @@ function listNotes({ requirement, yearTotals, absences, subjects }) {
   ].filter(Boolean);
 }
 
-function describeStatus({ heading, isReached }) {
+function describeStatus({ heading, isReached, recordEndDate }) {
   if (isReached) return 'Target reached';
-  const { range, schoolYear, preparedOn } = heading;
-  const isFinal = range.endDate === schoolYear.endDate && preparedOn > schoolYear.endDate;
+  const isFinal = recordEndDate === heading.schoolYear.endDate;
   return isFinal ? 'Target not reached' : 'Target not reached yet';
 }
 
