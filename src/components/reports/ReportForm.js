@@ -21,9 +21,13 @@ import { REPORT_TYPES } from './reportTypes';
 import { useReportCreation } from './useReportCreation';
 import { useReportRequest } from './useReportRequest';
 
-export function ReportForm({ settings, subjects }) {
+export function ReportForm({ schoolYear, students, defaultStudent, subjects, settings }) {
   const { isPaid } = usePlan();
-  const { request, schoolYear, customRange, ...actions } = useReportRequest(subjects);
+  const { request, customRange, ...actions } = useReportRequest({
+    schoolYear,
+    students,
+    defaultStudent,
+  });
   const creation = useReportCreation();
   // null while closed; 'edit' from the Names row; 'ask' before the first PDF.
   const [namesSheetMode, setNamesSheetMode] = useState(null);

@@ -1,8 +1,5 @@
 import { useState } from 'react';
 
-import { useSchoolYears } from '../../hooks/useSchoolYears';
-import { useStudents } from '../../hooks/useStudents';
-
 const INITIAL_CHOICES = {
   type: 'attendance',
   studentId: null,
@@ -13,20 +10,14 @@ const INITIAL_CHOICES = {
 };
 
 /** Holds the parent's choices and derives the request for services.reports from them. */
-export function useReportRequest(subjects) {
-  const { viewedYear: schoolYear } = useSchoolYears();
-  const { students, activeStudents, selectedStudent } = useStudents();
+export function useReportRequest({ schoolYear, students, defaultStudent }) {
   const [choices, setChoices] = useState(INITIAL_CHOICES);
   const updateChoices = (changes) => setChoices((previous) => ({ ...previous, ...changes }));
 
-  const { type, isAllStudents, isPhotosOnly, rangesBySchoolYearId } = choices;
-  // A restore can remove a chosen student or subject.
-  const subjectIds = choices.subjectIds.filter((id) => subjects.some((each) => each.id === id));
-  const student =
-    students.find(({ id }) => id === choices.studentId) ?? selectedStudent ?? activeStudents[0];
+  const { type, isAllStudents, isPhotosOnly, subjectIds, rangesBySchoolYearId } = choices;
+  const student = students.find(({ id }) => id === choices.studentId) ?? defaultStudent;
   const customRange = rangesBySchoolYearId[schoolYear.id] ?? null;
   return {
-    schoolYear,
     customRange,
     request: {
       type,
