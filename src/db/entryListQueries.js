@@ -53,16 +53,6 @@ export async function findEntry(connection, id) {
   return entry;
 }
 
-/** Returns the date of the matching entry at offset from the latest, or null when there is none. */
-export async function findEntryDate(connection, filter, offset = 0) {
-  const { condition, parameters } = buildEntryFilter(filter);
-  const row = await connection.getFirstAsync(
-    `SELECT date FROM entries WHERE ${condition} ORDER BY date DESC LIMIT 1 OFFSET ?`,
-    [...parameters, offset],
-  );
-  return row?.date ?? null;
-}
-
 /** Returns { entryCount, photoCount } for the entries that match filter. */
 export function countEntries(connection, filter) {
   const { condition, parameters } = buildEntryFilter(filter);

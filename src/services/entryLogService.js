@@ -1,4 +1,4 @@
-import { findEntryDate, listEntries } from '../db/entryListQueries';
+import { listEntries } from '../db/entryListQueries';
 import { listSchoolYears } from '../db/schoolYearRepository';
 import { addDaysToDate } from '../domain/dates';
 import { listRangesOutsideSchoolYears } from '../domain/entryLog';
@@ -8,8 +8,19 @@ const MIN_PAGE_SIZE = 100;
 
 /** Lists the latest minCount matching entries, and the rest of the earliest one's day. */
 async function listWholeDays(connection, filter, minCount) {
-  const startDate = (await findEntryDate(connection, filter, minCount - 1)) ?? filter.startDate;
-  return listEntries(connection, { ...filter, startDate }, { order: 'newestDateFirst' });
+  const entries = await listEntries(connection, filter, {
+    order: 'newestDateFirst',
+    limit: minCount,
+  });
+  if (entries.length < minCount) return entries;
+
+  const earliestDate = entries[entries.length - 1].date;
+  const remainingEntries = await listEntries(
+    connection,
+    { ...filter, startDate: earliestDate, endDate: earliestDate },
+    { offset: entries.filter(({ date }) => date === earliestDate).length },
+  );
+  return [...entries, ...remainingEntries];
 }
 
 export function createEntryLogService({ database }) {
@@ -36,7 +47,8 @@ export function createEntryLogService({ database }) {
     hasEntriesOutsideSchoolYears: () =>
       database.read(async (connection) => {
         for (const range of listRangesOutsideSchoolYears(await listSchoolYears(connection))) {
-          if (await findEntryDate(connection, range)) return true;
+          const entries = await listEntries(connection, range, { limit: 1 });
+          if (entries.length > 0) return true;
         }
         return false;
       }),

@@ -13,7 +13,7 @@ function insertDays({ database, device, student, subjects }, dates, entriesPerDa
       subjectId: subjects.Math.id,
       date,
       hours: 0.25,
-      notes: '',
+      notes: 'Silk Road map',
       isAwayFromHome: false,
       createdAt: 0,
       updatedAt: 0,
@@ -46,6 +46,18 @@ describe('paging', () => {
     ]);
   });
 
+  test('lists each entry of a page’s last day once, in creation order', async () => {
+    const context = await createTestContext();
+    await insertDays(context, listDates('2027-01-01', '2027-01-05'), 24);
+
+    const { entries } = await context.services.entryLog.getPage(YEAR_FILTER, null);
+
+    const lastDayEntries = entries.filter(({ date }) => date === '2027-01-01');
+    expect(lastDayEntries.map(({ creationOrder }) => creationOrder)).toEqual(
+      Array.from({ length: 24 }, (_, index) => index + 1),
+    );
+  });
+
   test('continues across the gaps around the school years', async () => {
     const context = await createTestContext();
     await context.services.schoolYears.create({ startDate: '2025-09-01', endDate: '2026-05-31' });
@@ -60,12 +72,20 @@ describe('paging', () => {
   });
 
   test.each([
-    ['no filter', {}],
-    ['a student', { studentIds: ['id'] }],
-    ['a subject', { subjectIds: ['id'] }],
-    ['every filter', { studentIds: ['id'], subjectIds: ['id'], searchText: 'map' }],
-  ])('reads entries only through a date range of an index, with %s', async (_, filter) => {
-    const { connection, services } = await createTestContext();
+    ['no filter', []],
+    ['a student', ['studentIds']],
+    ['a subject', ['subjectIds']],
+    ['every filter', ['studentIds', 'subjectIds', 'searchText']],
+  ])('reads entries only through a date range of an index, with %s', async (_, filterKeys) => {
+    const context = await createTestContext();
+    const { connection, services, student, subjects } = context;
+    await insertDays(context, listDates('2027-01-01', '2027-01-05'), 24);
+    const matchingValues = {
+      studentIds: [student.id],
+      subjectIds: [subjects.Math.id],
+      searchText: 'map',
+    };
+    const filter = Object.fromEntries(filterKeys.map((key) => [key, matchingValues[key]]));
     const spies = ['getFirstAsync', 'getAllAsync'].map((name) => jest.spyOn(connection, name));
     await services.entryLog.getPage({ ...YEAR_FILTER, ...filter }, null);
 
