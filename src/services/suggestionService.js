@@ -1,3 +1,4 @@
+import { listEffectiveAbsences } from '../db/absenceRepository';
 import { listStudents } from '../db/studentRepository';
 import { listSubjects } from '../db/subjectRepository';
 import { findLatestEntryDate, listSuggestibleEntries } from '../db/suggestionQueries';
@@ -6,6 +7,17 @@ import { rankSuggestions } from '../domain/suggestions';
 
 /** The window ends at the latest lesson rather than today, so suggestions outlast a long break. */
 const WINDOW_DAY_COUNT = 21;
+
+/**
+ * Leaves out the students who are off on date, as a shared lesson would make it their school day.
+ * When all of them are off, none is left out.
+ */
+async function excludeAbsentStudents(connection, students, date) {
+  const absences = await listEffectiveAbsences(connection, { startDate: date, endDate: date });
+  const absentIds = absences.map(({ studentId }) => studentId);
+  const presentStudents = students.filter(({ id }) => !absentIds.includes(id));
+  return presentStudents.length > 0 ? presentStudents : students;
+}
 
 async function listSuggestedLessons(connection, students, endDate) {
   const subjects = await listSubjects(connection);
@@ -37,8 +49,9 @@ export function createSuggestionService({ database }) {
           findLatestEntryDate(connection, { studentIds, endDate });
         const latestDate = await findLatestDate(today);
         if (latestDate === null) return { lessons: [], lastSchoolDate: null, hasEntries: false };
+        const presentStudents = await excludeAbsentStudents(connection, students, today);
         return {
-          lessons: await listSuggestedLessons(connection, students, latestDate),
+          lessons: await listSuggestedLessons(connection, presentStudents, latestDate),
           lastSchoolDate: await findLatestDate(addDaysToDate(today, -1)),
           hasEntries: true,
         };

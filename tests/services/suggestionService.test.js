@@ -68,3 +68,42 @@ test('carries over Away from home, so that core hours at home are not overstated
 
   expect(lessons[0].isAwayFromHome).toBe(true);
 });
+
+test('one field trip leaves the usual lesson at home', async () => {
+  const context = await createTestContext({ target: { stateCode: 'MO' } });
+  await logLessons(context, [
+    ...buildDailyLessons({ startDate: '2027-01-18', dayCount: 2 }),
+    { date: '2027-01-20', isAwayFromHome: true },
+  ]);
+
+  const { lessons } = await getSuggestions(context);
+
+  expect(lessons.map(({ isAwayFromHome }) => isAwayFromHome)).toEqual([false, true]);
+});
+
+describe('with a day off today', () => {
+  async function createSharedLessonContext(absentNames) {
+    const context = await createTestContext({ studentNames: ['Ada', 'Ben'] });
+    const { students, services } = context;
+    await logLessons(context, [{ studentIds: students.map(({ id }) => id), date: '2027-01-20' }]);
+    await services.absences.mark({
+      studentIds: students.filter(({ name }) => absentNames.includes(name)).map(({ id }) => id),
+      reason: 'sick',
+      startDate: TODAY,
+      endDate: TODAY,
+    });
+    return context;
+  }
+
+  test('leaves the absent student out of a shared lesson', async () => {
+    const context = await createSharedLessonContext(['Ben']);
+
+    expect(await listSuggestedLessons(context)).toEqual(['Ada Math 1']);
+  });
+
+  test('keeps the suggestions when every student is off', async () => {
+    const context = await createSharedLessonContext(['Ada', 'Ben']);
+
+    expect(await listSuggestedLessons(context)).toEqual(['Ada Ben Math 1']);
+  });
+});

@@ -5,7 +5,7 @@ export const { useGetSuggestionsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     getSuggestions: build.query({
       query: (options) => (services) => services.suggestions.get(options),
-      providesTags: ENTRY_TAGS,
+      providesTags: [...ENTRY_TAGS, 'Absence'],
     }),
   }),
 });
