@@ -37,6 +37,33 @@ test('Missouri’s 1,000 hours without the core hours have not reached the targe
   expect(screen.queryByText('Target reached')).toBeNull();
 });
 
+test('Missouri’s 1,000 hours are not called enough while core hours at home are short', async () => {
+  await renderHome('MO', buildDailyLessons({ dayCount: 100, hours: 10, isAwayFromHome: true }));
+
+  expect(screen.getByText('Enough hours in all, but too few core hours at home')).toBeOnTheScreen();
+});
+
+test('Missouri’s core hours have a pace of their own', async () => {
+  await renderHome('MO', buildDailyLessons({ startDate: '2027-01-12', dayCount: 10, hours: 3 }));
+
+  // 570 hours over the 160 days that remain is 24.9 a week.
+  expect(screen.getByText('570 h to go · about 25 h a week gets you there')).toBeOnTheScreen();
+});
+
+test('under All each Missouri student’s row has their core hours', async () => {
+  const context = await createTestContext({
+    studentNames: ['Ada', 'Ben'],
+    target: { stateCode: 'MO' },
+  });
+  await logLessons(context, [{ hours: 2 }, { hours: 3, isAwayFromHome: true }]);
+
+  await renderApp(context);
+
+  expect(screen.getByRole('button', { name: /^Ada, / })).toHaveAccessibleName(
+    'Ada, 1 day, 5.0 / 1,000 h, 5.0 / 600 core, 2.0 / 400 at home',
+  );
+});
+
 test('in Pennsylvania 180 days with 600 hours have reached the target', async () => {
   await renderHome('PA', [
     ...buildDailyLessons({ dayCount: 180, hours: 3 }),

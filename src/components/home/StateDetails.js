@@ -4,6 +4,7 @@ import { formatTotalHours } from '../../domain/hours';
 import { countFullDays, getProgressRatio } from '../../domain/progress';
 import { formatRequirement, LEGAL_DISCLAIMER } from '../../domain/targets';
 import { formatCount, formatNumber } from '../../domain/text';
+import { useToday } from '../../hooks/useToday';
 import { BarRow } from '../ui/BarRow';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
@@ -11,6 +12,7 @@ import { Footnote } from '../ui/Footnote';
 import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { describeMeasure } from './progressText';
 
 const CORE_MEASURES = [
   { name: 'coreHours', title: 'Core hours', accent: 'indigo' },
@@ -53,48 +55,56 @@ function ShortDaysLine({ studentProgress }) {
   );
 }
 
-function CoreHours({ studentProgress: { student, totals, requirement }, showsName }) {
-  return (
-    <Column gap="sm">
-      {showsName && (
-        <Text variant="label" color="textSecondary">
-          {student.name}
-        </Text>
-      )}
-      {CORE_MEASURES.map(({ name, title, accent }) => (
-        <BarRow
-          key={name}
-          title={title}
-          value={`${formatTotalHours(totals[name])} of ${formatNumber(requirement[name])}`}
-          ratio={getProgressRatio(totals[name], requirement[name])}
-          accent={accent}
-        />
-      ))}
+function CoreHoursBars({ view }) {
+  const today = useToday();
+  const { totals, requirement } = view.progress;
+  return CORE_MEASURES.map(({ name, title, accent }) => (
+    <Column key={name} gap="xs">
+      <BarRow
+        title={title}
+        value={`${formatTotalHours(totals[name])} of ${formatNumber(requirement[name])}`}
+        ratio={getProgressRatio(totals[name], requirement[name])}
+        accent={accent}
+      />
+      <Text variant="caption" accent={accent}>
+        {describeMeasure(name, view, today)}
+      </Text>
     </Column>
+  ));
+}
+
+/** Under All, the bars are in each student's row, so only the rule is stated here. */
+function CoreHours({ view }) {
+  if (view.student) return <CoreHoursBars view={view} />;
+  const { coreHours, coreHoursAtHome } = view.stateRule;
+  return (
+    <DetailLine
+      icon="home-outline"
+      accent="indigo"
+      text={`Each student needs ${coreHours} core hours, ${coreHoursAtHome} of them at home.`}
+    />
   );
 }
 
 /** What the state asks beyond two totals. Renders nothing where it asks no more. */
 export function StateDetails({ view }) {
-  const filterStudents = (key) => view.studentProgresses.filter((each) => each.requirement[key]);
-  const isEitherEnough = filterStudents('isEitherEnough').length > 0;
-  const progressesWithMinimum = filterStudents('minimumDayHours');
-  const progressesWithCore = filterStudents('coreHours');
-  if (!isEitherEnough && progressesWithMinimum.length === 0 && progressesWithCore.length === 0) {
-    return null;
-  }
+  const { studentProgresses } = view;
+  const isEitherEnough = studentProgresses.some(({ requirement }) => requirement.isEitherEnough);
+  const hasCoreHours = studentProgresses.some(({ requirement }) => requirement.coreHours !== null);
+  const progressesWithMinimum = studentProgresses.filter(
+    ({ requirement }) => requirement.minimumDayHours !== null,
+  );
+  if (!isEitherEnough && !hasCoreHours && progressesWithMinimum.length === 0) return null;
   return (
     <Section title={`In ${view.stateRule.name}`}>
       <Card>
         {isEitherEnough && (
           <DetailLine icon="swap-horizontal" accent="blue" text={describeEitherRule(view)} />
         )}
-        {progressesWithMinimum.map((each) => (
-          <ShortDaysLine key={each.student.id} studentProgress={each} />
+        {progressesWithMinimum.map((studentProgress) => (
+          <ShortDaysLine key={studentProgress.student.id} studentProgress={studentProgress} />
         ))}
-        {progressesWithCore.map((each) => (
-          <CoreHours key={each.student.id} studentProgress={each} showsName={!view.student} />
-        ))}
+        {hasCoreHours && <CoreHours view={view} />}
         <Footnote>{LEGAL_DISCLAIMER}</Footnote>
       </Card>
     </Section>

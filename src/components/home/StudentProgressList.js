@@ -1,9 +1,6 @@
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { formatTotalHours } from '../../domain/hours';
-import { getProgressRatio } from '../../domain/progress';
-import { formatCount, formatNumber } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
 import { studentSelected } from '../../store/selectionSlice';
 import { createThemedStyles, SPACING } from '../../theme';
@@ -11,43 +8,20 @@ import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { getStatusBadge } from './progressText';
-
-function describeDays({ dayCount }, { days }) {
-  return days === null ? formatCount(dayCount, 'day') : `${dayCount} / ${days} days`;
-}
-
-function describeHours(totals, { hours }) {
-  const totalText = formatTotalHours(totals.hours);
-  return hours === null ? `${totalText} h` : `${totalText} / ${formatNumber(hours)} h`;
-}
-
-function MeasureColumn({ total, required, text, accent }) {
-  const styles = useStyles();
-  return (
-    <Column gap="xs" style={[styles.fill, required === null && styles.withoutBar]}>
-      {required !== null && (
-        <ProgressBar ratio={getProgressRatio(total, required)} accent={accent} height={6} />
-      )}
-      <Text variant="caption" color="textSecondary">
-        {text}
-      </Text>
-    </Column>
-  );
-}
+import { buildMeasures, MeasurePair } from './StudentMeasures';
 
 function StudentProgressRow({ studentProgress, schoolYear }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const today = useToday();
-  const { student, totals, requirement } = studentProgress;
+  const { student } = studentProgress;
   const badge = getStatusBadge(studentProgress, schoolYear, today);
-  const daysText = describeDays(totals, requirement);
-  const hoursText = describeHours(totals, requirement);
+  const { main, core } = buildMeasures(studentProgress);
+  const labelParts = [student.name, ...[...main, ...core].map(({ text }) => text), badge?.label];
   const content = (
     <>
       <Avatar student={student} size={40} />
@@ -58,20 +32,8 @@ function StudentProgressRow({ studentProgress, schoolYear }) {
           </Text>
           {badge && <Badge {...badge} />}
         </Row>
-        <Row gap="md" style={styles.measures}>
-          <MeasureColumn
-            total={totals.dayCount}
-            required={requirement.days}
-            text={daysText}
-            accent="green"
-          />
-          <MeasureColumn
-            total={totals.hours}
-            required={requirement.hours}
-            text={hoursText}
-            accent="blue"
-          />
-        </Row>
+        <MeasurePair measures={main} />
+        {core.length > 0 && <MeasurePair measures={core} />}
       </Column>
     </>
   );
@@ -79,7 +41,7 @@ function StudentProgressRow({ studentProgress, schoolYear }) {
   if (student.archived) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      aria-label={[student.name, daysText, hoursText, badge?.label].filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => dispatch(studentSelected(student.id))}
       style={styles.row}
       pressedStyle={styles.pressed}
@@ -117,6 +79,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   header: { justifyContent: 'space-between' },
   name: { maxWidth: '100%' },
-  withoutBar: { alignSelf: 'flex-end' },
-  measures: { alignItems: 'flex-start' },
 }));

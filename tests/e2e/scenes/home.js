@@ -45,6 +45,12 @@ export const scenes = [
   {
     name: 'home-core-hours',
     datasetOverrides: { stateCode: 'MO', studentNames: ['Ada'], photoLessonCount: 0 },
+    prepare: (page) => scrollToHeading(page, 'Log again'),
+  },
+  {
+    name: 'home-core-hours-all',
+    datasetOverrides: { stateCode: 'MO', photoLessonCount: 0 },
+    prepare: (page) => scrollToHeading(page, 'By student'),
   },
   {
     name: 'home-year-picker',
