@@ -13,6 +13,14 @@ test('invites the first lesson when nothing is logged', async () => {
   expect(screen.getByLabelText('Hours, 0.0 of 900')).toBeOnTheScreen();
 });
 
+test('offers the spreadsheet import before the first lesson', async () => {
+  await renderApp(await createTestContext());
+
+  await press('Import a spreadsheet');
+
+  expect(screen).toHavePathname('/import');
+});
+
 test('acceptance 2: 1.5 h of Math today reads 1 day and 1.5 hours', async () => {
   await renderApp(await createTestContext());
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { formatDateRange } from '../../domain/dates';
@@ -6,7 +7,7 @@ import { SPACING } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
 import { IconSquare } from '../ui/IconSquare';
 
 function SubjectIllustration() {
@@ -35,13 +36,26 @@ export function NoLessons({ view: { schoolYear, student }, isFirstLesson, canLog
         }
         hint={hint}
       >
-        {canLog && <Button label="Log a lesson" icon="add" onPress={() => openNewEntry()} />}
+        {canLog && (
+          <Column gap="xs">
+            <Button label="Log a lesson" icon="add" onPress={() => openNewEntry()} />
+            {isFirstLesson && (
+              <Button
+                label="Import a spreadsheet"
+                variant="plain"
+                onPress={() => router.navigate('/import')}
+                style={styles.importButton}
+              />
+            )}
+          </Column>
+        )}
       </EmptyState>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  importButton: { marginBottom: -SPACING.md },
   left: { marginTop: SPACING.sm, transform: [{ rotate: '-12deg' }] },
   right: { marginTop: SPACING.sm, transform: [{ rotate: '12deg' }] },
 });
