@@ -1,8 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { PhotoViewerScreen } from '../../src/components/photos/PhotoViewerScreen';
 
 export default function PhotoViewerRoute() {
   const { entryId, photoId } = useLocalSearchParams();
-  return <PhotoViewerScreen entryId={entryId} photoId={photoId} />;
+  return (
+    <>
+      {/* iOS 26 goes back on a swipe from anywhere, which is also the gallery's paging gesture. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <PhotoViewerScreen entryId={entryId} photoId={photoId} />
+    </>
+  );
 }
