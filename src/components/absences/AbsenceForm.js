@@ -35,7 +35,7 @@ function RemoveAbsencesRow({ values: { studentIds, startDate, endDate }, onPress
 export function AbsenceForm({ students, initialValues }) {
   const form = useFormState(initialValues);
   const { values, errors, saveError, changeValues, scrollRef, trackFields } = form;
-  const { isSaving, mark, remove } = useSaveAbsences(form);
+  const { isSaving, markDays, unmarkDays } = useSaveAbsences(form);
 
   function changeStartDate(startDate) {
     const movesEndDate = values.startDate === values.endDate || startDate > values.endDate;
@@ -43,7 +43,12 @@ export function AbsenceForm({ students, initialValues }) {
   }
 
   const footer = (
-    <SaveFooter label={getMarkLabel(values)} error={saveError} isSaving={isSaving} onSave={mark} />
+    <SaveFooter
+      label={getMarkLabel(values)}
+      error={saveError}
+      isSaving={isSaving}
+      onSave={markDays}
+    />
   );
   return (
     <Screen title="Days off" leadingButton="close" footer={footer} scrollRef={scrollRef}>
@@ -77,7 +82,7 @@ export function AbsenceForm({ students, initialValues }) {
         onChange={(endDate) => changeValues({ endDate })}
       />
       <Notice message="Days off show in Calendar and on the attendance report. They change no totals, and a day with a lesson stays a school day." />
-      <RemoveAbsencesRow values={values} onPress={remove} />
+      <RemoveAbsencesRow values={values} onPress={unmarkDays} />
     </Screen>
   );
 }

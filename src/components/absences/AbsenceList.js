@@ -11,7 +11,9 @@ export function AbsenceList({ absences }) {
   const [removeAbsences, { error }] = useRemoveAbsencesMutation();
   return (
     <>
-      {error && <Notice tone="error" title="The mark wasn’t removed" message={error.userMessage} />}
+      {error && (
+        <Notice tone="error" title="The day off wasn’t removed" message={error.userMessage} />
+      )}
       <ListCard>
         {absences.map(({ date, student, reason }) => (
           <ListRow

@@ -3,8 +3,7 @@ import { useStudents } from '../../hooks/useStudents';
 import { useToday } from '../../hooks/useToday';
 import { useListAbsencesQuery } from '../../store/endpoints/absences';
 import { useListEntriesQuery } from '../../store/endpoints/entries';
-import { QueryBoundary } from '../ui/QueryBoundary';
-import { Screen } from '../ui/Screen';
+import { FormBoundary } from '../ui/FormBoundary';
 import { AbsenceForm } from './AbsenceForm';
 
 /** Preselects the students with nothing on the date or, when there are none, those who are off. */
@@ -26,20 +25,23 @@ export function AbsenceScreen({ date: requestedDate }) {
   const { query: studentsQuery, activeStudents, selectedStudent } = useStudents();
   const entriesQuery = useListEntriesQuery({ filter: range });
   const absencesQuery = useListAbsencesQuery(range);
-
-  const queries = [studentsQuery, entriesQuery, absencesQuery];
-  if (queries.some((query) => query.data === undefined)) {
-    return (
-      <Screen title="Days off" leadingButton="close">
-        <QueryBoundary queries={queries} skeletonHeights={[72, 160, 160]} />
-      </Screen>
-    );
-  }
-  const initialValues = getInitialValues({
-    date,
-    students: selectedStudent ? [selectedStudent] : activeStudents,
-    entries: entriesQuery.data,
-    absences: absencesQuery.data,
-  });
-  return <AbsenceForm students={activeStudents} initialValues={initialValues} />;
+  return (
+    <FormBoundary
+      title="Days off"
+      leadingButton="close"
+      queries={[studentsQuery, entriesQuery, absencesQuery]}
+    >
+      {() => (
+        <AbsenceForm
+          students={activeStudents}
+          initialValues={getInitialValues({
+            date,
+            students: selectedStudent ? [selectedStudent] : activeStudents,
+            entries: entriesQuery.data,
+            absences: absencesQuery.data,
+          })}
+        />
+      )}
+    </FormBoundary>
+  );
 }

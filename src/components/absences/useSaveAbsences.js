@@ -28,7 +28,7 @@ export function useSaveAbsences(form) {
 
   return {
     isSaving,
-    mark: () => submit(markAbsences, describeMark),
-    remove: () => submit(removeAbsences, () => 'Days off removed'),
+    markDays: () => submit(markAbsences, describeMark),
+    unmarkDays: () => submit(removeAbsences, () => 'Days off removed'),
   };
 }
