@@ -14,3 +14,12 @@ test('the day’s sheet gives way to the lesson form, and the saved lesson shows
 
   await expect(page.getByRole('button', { name: 'Tuesday, January 12, 2 hours' })).toBeVisible();
 });
+
+test('a day is at least 44 points wide on a phone of 320', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { path: '/calendar', dataset: 'newFamily' });
+
+  const { width } = await page.getByRole('button', { name: 'Tuesday, January 12' }).boundingBox();
+
+  expect(width).toBeGreaterThanOrEqual(44);
+});

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   buildCalendarDays,
@@ -16,8 +16,12 @@ import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 import { MonthLegend } from './MonthLegend';
 
+/** Below this window width, seven cells of 44 points fit only without the page's margins. */
+const MIN_INSET_WINDOW_WIDTH = 350;
+
 export function MonthCard({ view, absences }) {
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   const [chosenMonth, setChosenMonth] = useState(null);
   const [openDate, setOpenDate] = useState(null);
   // A sheet is drawn above the stack, so it closes as soon as one of its actions leaves this tab.
@@ -29,7 +33,7 @@ export function MonthCard({ view, absences }) {
   const days = [...daysByDate.values()];
   const openDay = daysByDate.get(openDate);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.fullWidthCard]}>
       <MonthHeader
         month={month}
         schoolYear={schoolYear}
@@ -50,4 +54,10 @@ export function MonthCard({ view, absences }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  fullWidthCard: {
+    marginHorizontal: -SPACING.lg,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
 });

@@ -34,7 +34,12 @@ export const scenes = [
     },
   },
   { name: 'calendar-empty', path, dataset: 'newFamily' },
-  { name: 'calendar-crowded', path, dataset: 'crowded' },
+  {
+    name: 'calendar-crowded',
+    path,
+    dataset: 'crowded',
+    prepare: (page) => pressButton(page, 'Previous month'),
+  },
   {
     name: 'calendar-day',
     path,
