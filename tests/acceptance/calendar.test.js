@@ -55,6 +55,16 @@ test('turns back no further than the first month of the school year', async () =
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
 });
 
+test('returns to the current month', async () => {
+  await renderApp(await createTestContext(), '/calendar');
+  await press('Previous month');
+  await press('Previous month');
+
+  await press('Current month');
+
+  expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
+});
+
 test('lists the year’s hours by subject in descending order', async () => {
   const context = await createTestContext();
   await logLessons(context, [
@@ -103,6 +113,17 @@ test('repeats the tapped day', async () => {
   await press('Repeat day');
 
   expect(app.getPathnameWithParams()).toBe('/repeat?sourceDate=2027-01-12');
+});
+
+test('does not offer to repeat today onto itself', async () => {
+  const context = await createTestContext();
+  await logLessons(context, [{}]);
+  await renderApp(context, '/calendar');
+
+  await press(/January 21, today/);
+
+  expect(screen.getByRole('button', { name: 'Log a lesson' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Repeat day' })).toBeNull();
 });
 
 test('offers to mark a future day off but not to log on it', async () => {

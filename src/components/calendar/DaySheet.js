@@ -6,9 +6,11 @@ import { formatExactHours } from '../../domain/hours';
 import { formatCount, formatList } from '../../domain/text';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useToday } from '../../hooks/useToday';
+import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
 import { useListEntriesQuery } from '../../store/endpoints/entries';
 import { AbsenceList } from '../absences/AbsenceList';
 import { EntryRow } from '../entries/EntryRow';
+import { openRepeatDay } from '../repeat/openRepeatDay';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { Row } from '../ui/Flex';
@@ -17,7 +19,6 @@ import { QueryBoundary } from '../ui/QueryBoundary';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { openRepeatDay } from './openRepeatDay';
 
 function ShortDayNotice({ attendances }) {
   const shortAttendances = attendances.filter(({ isShort }) => isShort);
@@ -38,6 +39,7 @@ function ShortDayNotice({ attendances }) {
 function DayLessons({ day: { date, hours }, view }) {
   const filter = { ...view.entryFilter, startDate: date, endDate: date };
   const query = useListEntriesQuery({ filter });
+  const isCoreTracked = useTracksCoreHours(date);
   return (
     <Section title="Lessons" detail={`${formatExactHours(hours)} h`}>
       <QueryBoundary queries={[query]} skeletonHeights={[180]}>
@@ -48,6 +50,7 @@ function DayLessons({ day: { date, hours }, view }) {
                 key={entry.id}
                 entry={entry}
                 context={view.student ? undefined : entry.student.name}
+                showsLocation={isCoreTracked}
               />
             ))}
           </ListCard>
@@ -57,19 +60,20 @@ function DayLessons({ day: { date, hours }, view }) {
   );
 }
 
-function DayActions({ day: { date, attendances, absences }, view, isFuture }) {
+function DayActions({ day: { date, attendances, absences }, view, today }) {
   const { openNewEntry } = useEntryForm();
   const recordedIds = [...attendances, ...absences].map(({ student }) => student.id);
   const canMarkOff = view.studentProgresses.some(
     ({ student }) => !student.archived && !recordedIds.includes(student.id),
   );
   const actions = [
-    !isFuture && { label: 'Log a lesson', icon: 'add', onPress: () => openNewEntry({ date }) },
-    attendances.length > 0 && {
-      label: 'Repeat day',
-      icon: 'repeat',
-      onPress: () => openRepeatDay(date),
-    },
+    date <= today && { label: 'Log a lesson', icon: 'add', onPress: () => openNewEntry({ date }) },
+    date < today &&
+      attendances.length > 0 && {
+        label: 'Repeat day',
+        icon: 'repeat',
+        onPress: () => openRepeatDay(date),
+      },
     (canMarkOff || absences.length > 0) && {
       label: canMarkOff ? 'Mark day off' : 'Change days off',
       icon: 'sunny-outline',
@@ -91,21 +95,21 @@ function DayActions({ day: { date, attendances, absences }, view, isFuture }) {
 }
 
 export function DaySheet({ day, view, onClose }) {
-  const isFuture = day.date > useToday();
+  const today = useToday();
   const hasLessons = day.attendances.length > 0;
   const hasAbsences = day.absences.length > 0;
   return (
     <Sheet title={formatDate(day.date, 'EEEE, MMMM d')} onClose={onClose}>
       {!hasLessons && !hasAbsences && (
         <Text color="textSecondary">
-          {isFuture
+          {day.date > today
             ? 'Lessons can be logged once this day arrives. You can mark it off now.'
             : 'No lessons on this day.'}
         </Text>
       )}
       <ShortDayNotice attendances={day.attendances} />
       {hasAbsences && <AbsenceList absences={day.absences} />}
-      <DayActions day={day} view={view} isFuture={isFuture} />
+      <DayActions day={day} view={view} today={today} />
       {hasLessons && <DayLessons day={day} view={view} />}
     </Sheet>
   );

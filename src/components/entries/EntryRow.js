@@ -6,8 +6,10 @@ import { formatCount } from '../../domain/text';
 import { createThemedStyles, SPACING } from '../../theme';
 import { PhotoThumbnail } from '../photos/PhotoImage';
 import { SubjectIcon } from '../subjects/SubjectIcon';
+import { Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { AwayBadge } from './AwayBadge';
 
 const NOTES_PREVIEW_LENGTH = 80;
 const LARGE_FONT_SCALE = 1.3;
@@ -17,16 +19,21 @@ function getNotesPreview(notes) {
   return Array.from(notes.replace(/\s+/g, ' ')).slice(0, NOTES_PREVIEW_LENGTH).join('');
 }
 
-/** A lesson in a list, which opens Entry Detail. context, such as a name or a date, precedes the notes. */
-export function EntryRow({ entry, context }) {
+/**
+ * A lesson in a list, which opens Entry Detail. context, such as a name or a date, precedes the
+ * notes. With showsLocation, a lesson away from home says so.
+ */
+export function EntryRow({ entry, context, showsLocation }) {
   const styles = useStyles();
   const subtitleLineCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 3 : 1;
   const { subject, photos } = entry;
   const notesPreview = getNotesPreview(entry.notes);
   const subtitle = [context, notesPreview].filter(Boolean).join(' · ');
+  const isMarkedAway = showsLocation && entry.isAwayFromHome;
   const labelParts = [
     subject.name,
     subtitle,
+    isMarkedAway && 'away from home',
     formatCount(entry.hours, 'hour'),
     photos.length > 0 && formatCount(photos.length, 'photo'),
   ];
@@ -39,7 +46,12 @@ export function EntryRow({ entry, context }) {
     >
       <SubjectIcon subject={subject} />
       <View style={styles.titles}>
-        <Text variant="bodyStrong">{subject.name}</Text>
+        <Row wrap style={styles.title}>
+          <Text variant="bodyStrong" style={styles.subjectName}>
+            {subject.name}
+          </Text>
+          {isMarkedAway && <AwayBadge />}
+        </Row>
         {subtitle ? (
           <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
@@ -70,6 +82,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.surfaceMuted },
   titles: { flex: 1, gap: 2 },
+  title: { rowGap: 2 },
+  subjectName: { maxWidth: '100%' },
   // The width of "0.75 h", which lines up the thumbnails of adjacent rows.
   hoursBesidePhoto: { minWidth: 46, marginLeft: -SPACING.xs },
 }));

@@ -6,6 +6,7 @@ import { findSchoolYear } from '../../domain/schoolYears';
 import { formatCount } from '../../domain/text';
 import { useSchoolYears } from '../../hooks/useSchoolYears';
 import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
+import { useListSubjectsQuery } from '../../store/endpoints/subjects';
 import { getSubjectAccentName } from '../../theme';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { SubjectIcon } from '../subjects/SubjectIcon';
@@ -38,6 +39,23 @@ function SubjectTile({ subject, hours }) {
   );
 }
 
+function describeCoreHours({ isCore }, isAwayFromHome) {
+  if (!isCore) return 'Not a core subject';
+  return isAwayFromHome ? 'Counts as core hours' : 'Counts as core hours at home';
+}
+
+function LocationRow({ entry: { subjectId, isAwayFromHome } }) {
+  const subject = useListSubjectsQuery().data?.find(({ id }) => id === subjectId);
+  return (
+    <ListRow
+      icon={isAwayFromHome ? 'car' : 'home'}
+      accent="sky"
+      title={isAwayFromHome ? 'Away from home' : 'At home'}
+      subtitle={subject && describeCoreHours(subject, isAwayFromHome)}
+    />
+  );
+}
+
 export function EntryDetails({ entry }) {
   const { student, date, notes, photos } = entry;
   const schoolYear = findSchoolYear(useSchoolYears().schoolYears, date);
@@ -54,13 +72,7 @@ export function EntryDetails({ entry }) {
           title={schoolYear ? `${schoolYear.label} school year` : 'No school year'}
           subtitle={schoolYear ? undefined : 'It doesn’t count toward a target.'}
         />
-        {isCoreTracked && (
-          <ListRow
-            icon={entry.isAwayFromHome ? 'car' : 'home'}
-            accent="sky"
-            title={entry.isAwayFromHome ? 'Away from home' : 'At home'}
-          />
-        )}
+        {isCoreTracked && <LocationRow entry={entry} />}
       </ListCard>
       {notes !== '' && (
         <Section title="Notes">

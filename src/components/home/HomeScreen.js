@@ -36,7 +36,7 @@ function HomeContent({ view, suggestions }) {
       <BackupReminder />
       {!student && <StudentProgressList view={view} />}
       <StateDetails view={view} />
-      {hasLessons && <RecentLessons filter={view.entryFilter} showsStudents={!student} />}
+      {hasLessons && <RecentLessons view={view} />}
     </>
   );
 }
@@ -44,22 +44,18 @@ function HomeContent({ view, suggestions }) {
 export function HomeScreen() {
   const today = useToday();
   const { openNewEntry } = useEntryForm();
-  const { query: studentsQuery, selectedStudent } = useStudents();
+  const { selectedStudent } = useStudents();
   const { queries, view } = useViewedProgress();
   const suggestionsQuery = useGetSuggestionsQuery({
     studentId: selectedStudent?.id ?? null,
     today,
   });
-  // The form preselects a student, so it cannot open before the students have loaded.
-  const floatingButton = studentsQuery.data && (
-    <FloatingButton label="New lesson" onPress={() => openNewEntry()} />
-  );
   return (
     <TabScreen
       title="Home"
       action={<SchoolYearPill />}
       toolbar={<StudentSwitcher />}
-      floatingButton={floatingButton}
+      floatingButton={<FloatingButton label="New lesson" onPress={() => openNewEntry()} />}
     >
       <TimerBanner />
       <RolloverNotice />

@@ -5,6 +5,7 @@ import { formatExactHours } from '../../domain/hours';
 import { formatCount, formatList } from '../../domain/text';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useToday } from '../../hooks/useToday';
+import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
 import {
   createThemedStyles,
   getSubjectAccentName,
@@ -12,7 +13,8 @@ import {
   SPACING,
   TOUCH_TARGET,
 } from '../../theme';
-import { openRepeatDay } from '../calendar/openRepeatDay';
+import { AwayBadge } from '../entries/AwayBadge';
+import { openRepeatDay } from '../repeat/openRepeatDay';
 import { ListCard } from '../ui/Card';
 import { ChipScroller } from '../ui/ChipScroller';
 import { Icon } from '../ui/Icon';
@@ -29,13 +31,20 @@ function describeStudents(students, names) {
   return isCutOff ? `${students.length} students: ${names}` : names;
 }
 
-function SuggestionChip({ lesson, showsStudents, onPress }) {
+function SuggestionChip({ lesson, showsStudents, showsLocation, onPress }) {
   const styles = useStyles();
   const { subject, hours, students } = lesson;
   const names = formatList(students.map(({ name }) => name));
+  const isMarkedAway = showsLocation && lesson.isAwayFromHome;
+  const labelParts = [
+    subject.name,
+    formatCount(hours, 'hour'),
+    names,
+    isMarkedAway && 'away from home',
+  ];
   return (
     <Touchable
-      aria-label={`Log again: ${subject.name}, ${formatCount(hours, 'hour')}, ${names}`}
+      aria-label={`Log again: ${labelParts.filter(Boolean).join(', ')}`}
       onPress={onPress}
       style={styles.chip}
     >
@@ -50,12 +59,13 @@ function SuggestionChip({ lesson, showsStudents, onPress }) {
           </Text>
         )}
       </View>
+      {isMarkedAway && <AwayBadge />}
     </Touchable>
   );
 }
 
-function RepeatOffer({ date }) {
-  const dateText = formatRelativeDate(date, useToday());
+function RepeatOffer({ date, today }) {
+  const dateText = formatRelativeDate(date, today);
   return (
     <ListCard>
       <ListRow
@@ -69,6 +79,8 @@ function RepeatOffer({ date }) {
 }
 
 export function LogAgain({ suggestions: { lessons, lastSchoolDate }, showsStudents }) {
+  const today = useToday();
+  const isCoreTracked = useTracksCoreHours(today);
   const { openNewEntry } = useEntryForm();
   if (lessons.length === 0) return null;
 
@@ -85,11 +97,12 @@ export function LogAgain({ suggestions: { lessons, lastSchoolDate }, showsStuden
             key={lesson.key}
             lesson={lesson}
             showsStudents={showsStudents}
+            showsLocation={isCoreTracked}
             onPress={() => openLesson(lesson)}
           />
         ))}
       </ChipScroller>
-      {lastSchoolDate && <RepeatOffer date={lastSchoolDate} />}
+      {lastSchoolDate && <RepeatOffer date={lastSchoolDate} today={today} />}
     </Section>
   );
 }

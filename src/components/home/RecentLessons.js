@@ -1,5 +1,6 @@
 import { formatRelativeDate } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
+import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
 import { useListEntriesQuery } from '../../store/endpoints/entries';
 import { EntryRow } from '../entries/EntryRow';
 import { ListCard } from '../ui/Card';
@@ -8,13 +9,18 @@ import { Section } from '../ui/Section';
 
 const RECENT_ENTRY_COUNT = 6;
 
-export function RecentLessons({ filter, showsStudents }) {
+export function RecentLessons({ view }) {
   const today = useToday();
-  const query = useListEntriesQuery({ filter, order: 'newestFirst', limit: RECENT_ENTRY_COUNT });
+  const isCoreTracked = useTracksCoreHours(view.schoolYear.startDate);
+  const query = useListEntriesQuery({
+    filter: view.entryFilter,
+    order: 'newestFirst',
+    limit: RECENT_ENTRY_COUNT,
+  });
 
   function describeContext({ date, student }) {
     const dateText = formatRelativeDate(date, today, 'MMM d');
-    return showsStudents ? `${dateText} · ${student.name}` : dateText;
+    return view.student ? dateText : `${dateText} · ${student.name}`;
   }
 
   return (
@@ -23,7 +29,12 @@ export function RecentLessons({ filter, showsStudents }) {
         {() => (
           <ListCard>
             {query.data.map((entry) => (
-              <EntryRow key={entry.id} entry={entry} context={describeContext(entry)} />
+              <EntryRow
+                key={entry.id}
+                entry={entry}
+                context={describeContext(entry)}
+                showsLocation={isCoreTracked}
+              />
             ))}
           </ListCard>
         )}

@@ -27,22 +27,23 @@ function DayHeader({ date, hours }) {
 }
 
 /** Each row draws its own part of the day's card, as rows are recycled one by one. */
-const CardRow = memo(function CardRow({ entry, isFirst, isLast }) {
+const CardRow = memo(function CardRow({ entry, isFirst, isLast, showsLocation }) {
   const styles = useStyles();
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      <EntryRow entry={entry} context={entry.student.name} />
+      <EntryRow entry={entry} context={entry.student.name} showsLocation={showsLocation} />
     </View>
   );
 });
 
-function renderItem({ item }) {
+function renderItem({ item, extraData: showsLocation }) {
   if (item.type === 'day') return <DayHeader date={item.date} hours={item.hours} />;
-  return <CardRow entry={item.entry} isFirst={item.isFirst} isLast={item.isLast} />;
+  const { entry, isFirst, isLast } = item;
+  return <CardRow entry={entry} isFirst={isFirst} isLast={isLast} showsLocation={showsLocation} />;
 }
 
 /** Lists the entries of pages by day, and returns to the top when filterKey changes. */
-export function LogList({ pages, filterKey, onEndReached }) {
+export function LogList({ pages, filterKey, showsLocation, onEndReached }) {
   const styles = useStyles();
   const listRef = useRef(null);
   const items = useMemo(() => buildLogItems(pages.flatMap((page) => page.entries)), [pages]);
@@ -57,6 +58,7 @@ export function LogList({ pages, filterKey, onEndReached }) {
       role="group"
       aria-label="Lessons"
       data={items}
+      extraData={showsLocation}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

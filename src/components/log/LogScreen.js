@@ -2,6 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useToday } from '../../hooks/useToday';
+import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
 import { useListLogPagesInfiniteQuery } from '../../store/endpoints/entryLog';
 import { SPACING } from '../../theme';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/FloatingButton';
@@ -27,8 +29,10 @@ function SearchButton({ isOpen, onPress }) {
 }
 
 export function LogScreen() {
+  const today = useToday();
   const filters = useLogFilters();
-  const { entryFilter, student } = filters;
+  const { entryFilter, student, schoolYear } = filters;
+  const isCoreTracked = useTracksCoreHours(schoolYear?.startDate ?? today);
   const pagesQuery = useListLogPagesInfiniteQuery(entryFilter ?? skipToken);
   const { openNewEntry } = useEntryForm();
 
@@ -36,8 +40,6 @@ export function LogScreen() {
   const hasError = queries.some((query) => query.isError);
   const hasEntries = pagesQuery.data?.pages[0].entries.length > 0;
   const isSearchOpen = filters.searchText !== null;
-  // The form preselects from the loaded students.
-  const areStudentsLoaded = filters.students.length > 0;
   const openForm = () => openNewEntry({ studentIds: student ? [student.id] : undefined });
 
   function loadNextPage() {
@@ -54,13 +56,14 @@ export function LogScreen() {
         />
       }
       toolbar={entryFilter && <LogToolbar filters={filters} />}
-      floatingButton={areStudentsLoaded && <FloatingButton label="New lesson" onPress={openForm} />}
+      floatingButton={<FloatingButton label="New lesson" onPress={openForm} />}
       isScrollable={false}
     >
       {hasEntries && !hasError ? (
         <LogList
           pages={pagesQuery.data.pages}
           filterKey={JSON.stringify(entryFilter)}
+          showsLocation={isCoreTracked}
           onEndReached={loadNextPage}
         />
       ) : (

@@ -9,9 +9,14 @@ import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
 
-function EntryCheckRow({ entry, isChecked, onChange }) {
+function EntryCheckRow({ entry, isChecked, showsLocation, onChange }) {
   const { student, subject, hours, isAlreadyLogged } = entry;
-  const subtitle = isAlreadyLogged ? 'Already logged' : undefined;
+  const subtitle = [
+    showsLocation && entry.isAwayFromHome && 'Away from home',
+    isAlreadyLogged && 'Already logged',
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const labelParts = [subject.name, student.name, formatCount(hours, 'hour'), subtitle];
   return (
     <CheckRow
@@ -27,7 +32,7 @@ function EntryCheckRow({ entry, isChecked, onChange }) {
 }
 
 /** The first row includes or leaves out the student; including skips what is already logged. */
-function StudentChecklist({ entries, checkedIds, onChange }) {
+function StudentChecklist({ entries, checkedIds, showsLocation, onChange }) {
   const styles = useStyles();
   const [{ student }] = entries;
   const checkedEntries = entries.filter(({ id }) => checkedIds.includes(id));
@@ -59,6 +64,7 @@ function StudentChecklist({ entries, checkedIds, onChange }) {
           key={entry.id}
           entry={entry}
           isChecked={checkedIds.includes(entry.id)}
+          showsLocation={showsLocation}
           onChange={onChange}
         />
       ))}

@@ -1,6 +1,7 @@
 import { formatDate, formatRelativeDate } from '../../domain/dates';
 import { formatCount, formatList } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
+import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
 import { EntryDateField } from '../entryForm/EntryDateField';
 import { FreeLessonsNotice } from '../plan/FreeLessonsNotice';
 import { Button } from '../ui/Button';
@@ -49,6 +50,7 @@ function ExclusionNotice({ students, reason }) {
 }
 
 function ChecklistSection({ form }) {
+  const isCoreTracked = useTracksCoreHours(form.date);
   const { entries, archivedStudents, absentStudents } = form.checklist;
   if (entries.length + archivedStudents.length + absentStudents.length === 0) {
     const studentPhrase = form.selectedStudent ? ` for ${form.selectedStudent.name}` : '';
@@ -74,6 +76,7 @@ function ChecklistSection({ form }) {
           <RepeatChecklist
             entries={entries}
             checkedIds={form.checkedIds}
+            showsLocation={isCoreTracked}
             onChange={form.setChecked}
           />
         </Section>
