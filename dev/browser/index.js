@@ -1,6 +1,5 @@
-import { TextInput } from 'react-native';
-
 import { createAuthenticationFake } from '../authenticationFake';
+import { adaptReactNativeWeb } from './adaptReactNativeWeb';
 import { datePicker } from './datePicker';
 import { createBrowserFiles } from './files';
 import { createBrowserPrinter } from './printer';
@@ -8,8 +7,7 @@ import { createBrowserSharing } from './sharing';
 
 /** Returns the members of the device that a browser lacks. */
 export function createBrowserStandIns({ securityLevel }) {
-  // A text field in a bottom sheet calls this method, which react-native-web has under its old name.
-  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  adaptReactNativeWeb();
   const files = createBrowserFiles();
   return {
     authentication: createAuthenticationFake({
