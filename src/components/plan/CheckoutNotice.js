@@ -20,6 +20,7 @@ const NOTICES = {
 /** Explains a purchase or restore that ended without a paid plan. */
 export function CheckoutNotice({ status, errorMessage }) {
   const notice = status === 'failed' ? { tone: 'error', message: errorMessage } : NOTICES[status];
-  useAnnouncement(notice?.title ?? notice?.message);
+  // Notice announces an error itself.
+  useAnnouncement(NOTICES[status]?.title ?? NOTICES[status]?.message);
   return notice ? <Notice {...notice} /> : null;
 }
