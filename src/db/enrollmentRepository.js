@@ -7,8 +7,6 @@ const TABLE = {
   onConflict: 'REPLACE',
 };
 
-export const EMPTY_ENROLLMENT = { grade: null, daysOverride: null, hoursOverride: null };
-
 export function listEnrollments(connection, schoolYearId) {
   return connection.getAllAsync(
     'SELECT * FROM enrollments WHERE schoolYearId = ? ORDER BY studentId',

@@ -1,10 +1,10 @@
-import { EMPTY_ENROLLMENT, listEnrollments } from '../db/enrollmentRepository';
+import { listEnrollments } from '../db/enrollmentRepository';
 import { listDailyTotals, listSubjectTotals } from '../db/entryTotalsQueries';
 import { listStudents } from '../db/studentRepository';
 import { findTarget } from '../db/targetRepository';
 import { groupItems } from '../domain/collections';
 import { calculateTotals, combineProgress, isTargetReached } from '../domain/progress';
-import { resolveRequirement } from '../domain/targets';
+import { EMPTY_ENROLLMENT, resolveRequirement } from '../domain/targets';
 import { requireSchoolYear } from './schoolYearService';
 
 /**
