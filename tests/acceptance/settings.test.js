@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { failNextStatement, silenceWarnings } from '../support/failures';
 import { chooseState, enterStudent } from '../support/onboarding';
 import { createDraftPhoto, listStoredFiles } from '../support/photos';
-import { press, renderApp } from '../support/renderApp';
+import { press, renderApp, settleApp } from '../support/renderApp';
 import { createTestContext, logLessons } from '../support/testContext';
 
 async function deleteAllData(context) {
@@ -33,6 +33,18 @@ test.each([
   await press(rowName);
 
   expect(screen).toHavePathname(expectedPathname);
+});
+
+test('a double tap on a row opens one screen', async () => {
+  await renderApp(await createTestContext(), '/settings');
+  const row = screen.getByRole('button', { name: 'Students, 1' });
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await settleApp();
+
+  await press('Back');
+
+  expect(screen).toHavePathname('/settings');
 });
 
 test('Delete all data returns to Onboarding and removes the photo files', async () => {

@@ -27,7 +27,7 @@ export function BackupReminder() {
       : `Lessons logged since ${formatDate(toDate(reminder.lastBackupAt))} are only on this phone.`;
   return (
     <Notice tone="warning" icon="archive-outline" title="Time for a backup" message={message}>
-      <Button label="Back up" variant="plain" onPress={() => router.push('/backup')} />
+      <Button label="Back up" variant="plain" onPress={() => router.navigate('/backup')} />
       <Button label="Remind me later" variant="plain" onPress={handleDismiss} />
     </Notice>
   );

@@ -14,7 +14,7 @@ export function BackupRow() {
       accent="teal"
       title="Back up and restore"
       value={settings && formatBackupAge(settings.lastBackupAt, today)}
-      onPress={() => router.push('/backup')}
+      onPress={() => router.navigate('/backup')}
     />
   );
 }

@@ -77,7 +77,7 @@ export function BackupScreen() {
           icon="refresh"
           accent="sky"
           title="Restore from a backup"
-          onPress={() => router.push('/restore')}
+          onPress={() => router.navigate('/restore')}
         />
       </ListCard>
 

@@ -78,7 +78,7 @@ export function OnboardingScreen() {
             <Button
               label="Restore from a backup"
               variant="plain"
-              onPress={() => router.push('/restore')}
+              onPress={() => router.navigate('/restore')}
             />
           )}
         </>

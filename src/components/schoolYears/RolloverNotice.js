@@ -30,11 +30,11 @@ export function RolloverNotice() {
   );
 }
 
-function describeRollover(activeYear, nextYear) {
+function describeRollover(nextYear) {
   const effect = nextYear.id
     ? 'It keeps any target and grades you gave it. Other grades move up by one.'
     : 'Targets carry over and grades move up by one.';
-  return `${nextYear.label} runs ${formatDateRange(nextYear)}. ${effect} Your ${activeYear.label} records stay as they are.`;
+  return `${nextYear.label} runs ${formatDateRange(nextYear)}. ${effect} Earlier records stay as they are.`;
 }
 
 /** A student's own target is copied unchanged, and can be below the state's for the next grade. */
@@ -68,7 +68,7 @@ function RolloverCard({ activeYear, nextYear, isRefreshing }) {
       icon="school"
       accent="indigo"
       title={`${activeYear.label} ended on ${formatDate(activeYear.endDate, 'MMM d')}`}
-      message={describeRollover(activeYear, nextYear)}
+      message={describeRollover(nextYear)}
     >
       <OwnTargetReminder schoolYearId={activeYear.id} />
       {/* The button waits for the refreshed years, so a second tap cannot skip a year. */}

@@ -21,7 +21,7 @@ function SchoolYearList({ schoolYears }) {
           accent={schoolYear.isActive ? 'green' : 'slate'}
           title={schoolYear.label}
           subtitle={formatDateRange(schoolYear)}
-          onPress={() => router.push(`/school-years/${schoolYear.id}`)}
+          onPress={() => router.navigate(`/school-years/${schoolYear.id}`)}
         />
       ))}
     </ListCard>
@@ -38,7 +38,7 @@ export function SchoolYearsScreen() {
         <Button
           label="Add school year"
           icon="add"
-          onPress={() => router.push('/school-years/new')}
+          onPress={() => router.navigate('/school-years/new')}
         />
       }
     >

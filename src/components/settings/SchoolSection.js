@@ -20,27 +20,27 @@ export function SchoolSection() {
           accent="indigo"
           title="Students"
           value={activeStudents.length}
-          onPress={() => router.push('/students')}
+          onPress={() => router.navigate('/students')}
         />
         <ListRow
           icon="library"
           accent="violet"
           title="Subjects"
           value={subjects.filter(({ hidden }) => !hidden).length}
-          onPress={() => router.push('/subjects')}
+          onPress={() => router.navigate('/subjects')}
         />
         <ListRow
           icon="flag"
           title="Target"
           value={target && (target.stateRule?.name ?? 'Custom')}
-          onPress={() => router.push('/target')}
+          onPress={() => router.navigate('/target')}
         />
         <ListRow
           icon="calendar"
           accent="green"
           title="School years"
           value={schoolYear?.label}
-          onPress={() => router.push('/school-years')}
+          onPress={() => router.navigate('/school-years')}
         />
       </ListCard>
     </Section>

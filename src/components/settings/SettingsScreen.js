@@ -29,7 +29,7 @@ export function SettingsScreen() {
               icon="download"
               accent="sky"
               title="Import a spreadsheet"
-              onPress={() => router.push('/import')}
+              onPress={() => router.navigate('/import')}
             />
           </ListCard>
           <Footnote>
@@ -43,7 +43,7 @@ export function SettingsScreen() {
             icon="shield-checkmark"
             accent="indigo"
             title="Privacy"
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
           <DeleteAllDataRow />
         </ListCard>

@@ -57,7 +57,7 @@ export function StudentSwitcher() {
         </View>
       ))}
       {activeStudents.length === 1 && (
-        <Chip label="Add student" icon="add" onPress={() => router.push('/students/new')} />
+        <Chip label="Add student" icon="add" onPress={() => router.navigate('/students/new')} />
       )}
     </ChipScroller>
   );

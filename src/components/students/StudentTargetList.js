@@ -34,7 +34,7 @@ export function StudentTargetList({ students, schoolYear, target, getEnrollment 
           title={student.name}
           subtitle={describeEnrollment(target, getEnrollment(student.id))}
           onPress={() =>
-            router.push({
+            router.navigate({
               pathname: '/students/[id]',
               params: { id: student.id, schoolYearId: schoolYear.id },
             })

@@ -40,7 +40,7 @@ export function StudentsScreen() {
     <Screen
       title="Students"
       footer={
-        <Button label="Add student" icon="add" onPress={() => router.push('/students/new')} />
+        <Button label="Add student" icon="add" onPress={() => router.navigate('/students/new')} />
       }
     >
       <QueryBoundary queries={[query, ...queries]} skeletonHeights={[200]}>
