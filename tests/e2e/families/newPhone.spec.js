@@ -1,8 +1,8 @@
 import { chooseBackupFile, downloadBackup } from '../support/backup';
-import { showPreview } from '../support/import';
+import { buyAndImport, openImport, showPreview } from '../support/import';
 import { chooseState, enterStudent } from '../support/onboarding';
-import { readPdfPages } from '../support/pdf';
 import { expect, openPreview, pressButton, test } from '../support/preview';
+import { downloadPages, joinText, openReportsWithNames } from '../support/reports';
 
 const LAST_DAY_OF_YEAR = '2027-06-30T18:00:00';
 const FIRST_DAY_OF_NEXT_YEAR = '2027-07-01T09:00:00';
@@ -26,14 +26,6 @@ async function expectTotals(page, { days, hours }) {
   await expect(page.getByLabel(`Hours, ${hours}`)).toBeVisible();
 }
 
-/** Presses the button that ends in a download, and returns the text of that PDF. */
-async function downloadPdfText(page, buttonName) {
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, buttonName);
-  const pages = await readPdfPages(await (await downloadPromise).path());
-  return pages.map(({ text }) => text).join(' ');
-}
-
 async function setUpSixthGraderInNewYork(page) {
   await enterStudent(page, 'Nora');
   await chooseState(page, 'New York');
@@ -43,23 +35,18 @@ async function setUpSixthGraderInNewYork(page) {
   await pressButton(page, 'Finish setup');
 }
 
-/** Records 2026–27, then returns the text of its attendance PDF and the path of a backup. */
+/** Records 2026–27 and, once it has ended, returns its attendance PDF's text and a backup's path. */
 async function recordYearOnOldPhone(page) {
   await openPreview(page, { dataset: 'empty', now: LAST_DAY_OF_YEAR });
   await setUpSixthGraderInNewYork(page);
-  await pressButton(page, /See plans$/);
-  await pressButton(page, 'Buy lifetime');
-
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Import a spreadsheet');
+  await openImport(page);
   await showPreview(page, LESSONS_CSV);
-  await pressButton(page, 'Import 41 lessons');
-  await pressButton(page, 'Done');
+  await buyAndImport(page, 'Import 41 lessons');
 
-  await openTab(page, 'Reports');
-  await pressButton(page, 'Create and share');
-  await page.getByLabel('Parent’s name').fill('Dana Whitlock');
-  const pdfText = await downloadPdfText(page, 'Continue');
+  await page.addInitScript(`globalThis.previewOptions.now = '${FIRST_DAY_OF_NEXT_YEAR}'`);
+  await page.reload();
+  await openReportsWithNames(page, 'Dana Whitlock');
+  const pdfText = joinText(await downloadPages(page, 'Attendance'));
 
   await openTab(page, 'Settings');
   await pressButton(page, /^Back up and restore/);
@@ -109,11 +96,11 @@ test('a family moves to a new phone, starts 2027–28 and prints last year uncha
     await expectTotals(page, { days: '1 of 180', hours: '1.0 of 990' });
   });
 
-  await test.step('print 2026–27, which differs only in the date it was prepared', async () => {
+  await test.step('print 2026–27 as the old phone did', async () => {
     await openTab(page, 'Reports');
     await pressButton(page, 'School year, 2027–28');
     await page.getByRole('radio', { name: /^2026–27/ }).click();
-    const reprintedText = await downloadPdfText(page, 'Create and share');
-    expect(reprintedText.replace('Jul 1, 2027', 'Jun 30, 2027')).toBe(pdfText);
+    const reprintedText = joinText(await downloadPages(page, 'Attendance'));
+    expect(reprintedText).toBe(pdfText);
   });
 });
