@@ -5,7 +5,7 @@ import { runTransaction } from './transaction';
 /** The migration at index N produces user_version N + 1. Released migrations never change. */
 const MIGRATIONS = [INITIAL_SCHEMA];
 
-export const DATABASE_VERSION = MIGRATIONS.length;
+const DATABASE_VERSION = MIGRATIONS.length;
 
 export async function getDatabaseVersion(connection) {
   const row = await connection.getFirstAsync('PRAGMA user_version');

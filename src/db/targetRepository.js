@@ -14,20 +14,11 @@ const TABLE = {
   onConflict: 'REPLACE',
 };
 
-function toTarget(row) {
-  return { ...row, stateRule: JSON.parse(row.stateRule) };
-}
-
-export async function listTargets(connection) {
-  const rows = await connection.getAllAsync('SELECT * FROM targets ORDER BY id');
-  return rows.map(toTarget);
-}
-
 export async function findTarget(connection, schoolYearId) {
   const row = await connection.getFirstAsync('SELECT * FROM targets WHERE schoolYearId = ?', [
     schoolYearId,
   ]);
-  return row && toTarget(row);
+  return row && { ...row, stateRule: JSON.parse(row.stateRule) };
 }
 
 /** Inserts each target or replaces its school year's; stateRule is stored as JSON text. */

@@ -3,7 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 export { expect };
 
 /** A Thursday, half way through the 2026–27 school year. */
-export const PREVIEW_NOW = '2027-01-21T15:00:00';
+const PREVIEW_NOW = '2027-01-21T15:00:00';
 
 /** Every browser test also fails on an uncaught error and on a request that leaves the origin. */
 export const test = baseTest.extend({
