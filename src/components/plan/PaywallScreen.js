@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
 import { usePlan } from '../../hooks/usePlan';
@@ -31,6 +32,7 @@ export function PaywallScreen({ reason }) {
   const dispatch = useDispatch();
   const { plan, isPaid, remainingEntryCount } = usePlan();
   const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const checkout = useCheckout();
   const [chosenPlan, setChosenPlan] = useState('lifetime');
   const productsQuery = useListProductsQuery(undefined, { skip: plan === 'lifetime' });
@@ -45,7 +47,8 @@ export function PaywallScreen({ reason }) {
   const products = productsQuery.data?.filter((product) => product.plan !== plan);
   const product = products?.find((each) => each.plan === selectedPlan);
   const showsProducts = plan !== 'lifetime' && !productsQuery.isError;
-  const showsFeaturesFirst = height / fontScale >= MIN_HEIGHT_FOR_FEATURES_FIRST;
+  const usableHeight = height - insets.top - insets.bottom;
+  const showsFeaturesFirst = usableHeight / fontScale >= MIN_HEIGHT_FOR_FEATURES_FIRST;
   const productChoices = (
     <ProductChoices
       products={products}
