@@ -4,6 +4,17 @@ import { getAbsenceErrors, getAbsenceRangeErrors } from '../domain/absences';
 import { listDates } from '../domain/dates';
 import { assertValid } from '../domain/errors';
 
+/**
+ * Leaves out the students who are off on date, as a shared lesson would make it their school day.
+ * When all of them are off, none is left out.
+ */
+export async function excludeAbsentStudents(connection, students, date) {
+  const absences = await listEffectiveAbsences(connection, { startDate: date, endDate: date });
+  const absentIds = absences.map(({ studentId }) => studentId);
+  const presentStudents = students.filter(({ id }) => !absentIds.includes(id));
+  return presentStudents.length > 0 ? presentStudents : students;
+}
+
 export function createAbsenceService({ database }) {
   return {
     list: (range) => database.read((connection) => listEffectiveAbsences(connection, range)),

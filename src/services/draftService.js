@@ -2,6 +2,7 @@ import { DRAFT_DIRECTORY, STORAGE_KEYS } from '../config/storageLocations';
 import { getLastHoursBySubject, listLastLessonStudentIds } from '../db/entryRepository';
 import { listStudents } from '../db/studentRepository';
 import { logError } from '../domain/errors';
+import { excludeAbsentStudents } from './absenceService';
 import { createPhoto, removePhotoFiles } from './photoFiles';
 
 export function createDraftService({ database, device, photoMutex }) {
@@ -25,16 +26,21 @@ export function createDraftService({ database, device, photoMutex }) {
 
     getPendingPhotos: () => device.imagePicker.getPendingPhotos(),
 
-    /** Returns the active students among studentIds, or else selectedId, or else the last lesson's. */
-    listInitialStudentIds: ({ studentIds, selectedId }) =>
+    /**
+     * Returns the active students among studentIds, or else selectedId, or else those of the last
+     * lesson who are not off on date.
+     */
+    listInitialStudentIds: ({ studentIds, selectedId, date }) =>
       database.read(async (connection) => {
         const students = await listStudents(connection);
-        const activeIds = students.filter(({ archived }) => !archived).map(({ id }) => id);
+        const activeStudents = students.filter(({ archived }) => !archived);
+        const activeIds = activeStudents.map(({ id }) => id);
         if (studentIds) return activeIds.filter((id) => studentIds.includes(id));
         if (activeIds.length === 1) return activeIds;
         if (activeIds.includes(selectedId)) return [selectedId];
         const lastStudentIds = await listLastLessonStudentIds(connection);
-        return activeIds.filter((id) => lastStudentIds.includes(id));
+        const presentStudents = await excludeAbsentStudents(connection, activeStudents, date);
+        return presentStudents.map(({ id }) => id).filter((id) => lastStudentIds.includes(id));
       }),
 
     getLastHoursBySubject: () => database.read(getLastHoursBySubject),

@@ -1,23 +1,12 @@
-import { listEffectiveAbsences } from '../db/absenceRepository';
 import { listStudents } from '../db/studentRepository';
 import { listSubjects } from '../db/subjectRepository';
 import { findLatestEntryDate, listSuggestibleEntries } from '../db/suggestionQueries';
 import { addDaysToDate } from '../domain/dates';
 import { rankSuggestions } from '../domain/suggestions';
+import { excludeAbsentStudents } from './absenceService';
 
 /** The window ends at the latest lesson rather than today, so suggestions outlast a long break. */
 const WINDOW_DAY_COUNT = 21;
-
-/**
- * Leaves out the students who are off on date, as a shared lesson would make it their school day.
- * When all of them are off, none is left out.
- */
-async function excludeAbsentStudents(connection, students, date) {
-  const absences = await listEffectiveAbsences(connection, { startDate: date, endDate: date });
-  const absentIds = absences.map(({ studentId }) => studentId);
-  const presentStudents = students.filter(({ id }) => !absentIds.includes(id));
-  return presentStudents.length > 0 ? presentStudents : students;
-}
 
 async function listSuggestedLessons(connection, students, endDate) {
   const subjects = await listSubjects(connection);

@@ -42,12 +42,13 @@ export function startNewDraft({
   return (dispatch, getState) =>
     dispatch(
       runService(async (services) => {
-        const selectedId = selectStudentId(getState());
+        const initialDate = date ?? selectToday(getState());
+        const choice = { studentIds, selectedId: selectStudentId(getState()), date: initialDate };
         const values = {
-          studentIds: await services.drafts.listInitialStudentIds({ studentIds, selectedId }),
+          studentIds: await services.drafts.listInitialStudentIds(choice),
           subjectId,
           hours: String(hours),
-          date: date ?? selectToday(getState()),
+          date: initialDate,
           isAwayFromHome,
         };
         return dispatch(startDraft({ values, isDateChosen: date !== undefined }));

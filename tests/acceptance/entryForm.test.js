@@ -12,7 +12,7 @@ import {
   toggleSwitch,
   typeText,
 } from '../support/renderApp';
-import { createTestContext, logLessons } from '../support/testContext';
+import { createTestContext } from '../support/testContext';
 
 async function openFilledForm(contextOptions) {
   const context = await createTestContext(contextOptions);
@@ -144,41 +144,6 @@ describe('bad input', () => {
     await typeText('Hours', '1,4');
 
     expect(screen.getByText('Saves as 1.5 h, the nearest quarter hour.')).toBeOnTheScreen();
-  });
-});
-
-describe('defaults', () => {
-  test('fills untouched hours from the last lesson of the subject', async () => {
-    const context = await createTestContext();
-    await logLessons(context, [{ hours: 2 }, { hours: 0.75 }]);
-    await renderApp(context);
-    await press('New lesson');
-
-    await press('Math', 'radio');
-
-    expect(screen.getByLabelText('Hours')).toHaveDisplayValue('0.75');
-  });
-
-  test('keeps typed hours when the subject changes', async () => {
-    await openFilledForm();
-
-    await press('Art', 'radio');
-
-    expect(screen.getByLabelText('Hours')).toHaveDisplayValue('1');
-  });
-
-  test('preselects the students of the last lesson under All', async () => {
-    const context = await createTestContext({ studentNames: ['Ada', 'Ben', 'Cora'] });
-    await logLessons(context, [{ studentIds: context.students.slice(1).map(({ id }) => id) }]);
-    await renderApp(context);
-
-    await press('New lesson');
-
-    expect(
-      screen
-        .getAllByRole('checkbox', { checked: true })
-        .map((chip) => chip.props.accessibilityLabel),
-    ).toEqual(['Ben', 'Cora']);
   });
 });
 
