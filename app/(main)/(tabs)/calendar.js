@@ -1,5 +1,5 @@
+import { memo } from 'react';
+
 import { CalendarScreen } from '../../../src/components/calendar/CalendarScreen';
 
-export default function CalendarRoute() {
-  return <CalendarScreen />;
-}
+export default memo(CalendarScreen);

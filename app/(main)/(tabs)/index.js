@@ -1,5 +1,5 @@
+import { memo } from 'react';
+
 import { HomeScreen } from '../../../src/components/home/HomeScreen';
 
-export default function HomeRoute() {
-  return <HomeScreen />;
-}
+export default memo(HomeScreen);

@@ -1,5 +1,5 @@
+import { memo } from 'react';
+
 import { LogScreen } from '../../../src/components/log/LogScreen';
 
-export default function LogRoute() {
-  return <LogScreen />;
-}
+export default memo(LogScreen);

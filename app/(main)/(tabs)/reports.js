@@ -1,5 +1,5 @@
+import { memo } from 'react';
+
 import { ReportsScreen } from '../../../src/components/reports/ReportsScreen';
 
-export default function ReportsRoute() {
-  return <ReportsScreen />;
-}
+export default memo(ReportsScreen);

@@ -1,5 +1,5 @@
+import { memo } from 'react';
+
 import { SettingsScreen } from '../../../src/components/settings/SettingsScreen';
 
-export default function SettingsRoute() {
-  return <SettingsScreen />;
-}
+export default memo(SettingsScreen);
