@@ -33,13 +33,13 @@ export function PaywallLinks({ checkout }) {
         role="link"
         label="Terms"
         disabled={disabled}
-        onPress={() => router.push('/terms')}
+        onPress={() => router.navigate('/terms')}
       />
       <TextLink
         role="link"
         label="Privacy"
         disabled={disabled}
-        onPress={() => router.push('/privacy')}
+        onPress={() => router.navigate('/privacy')}
       />
     </Row>
   );

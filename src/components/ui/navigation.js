@@ -8,5 +8,5 @@ export function goBack() {
 
 /** reason is 'limit', 'reports', 'lock' or 'plan', and selects the Paywall's explanation. */
 export function openPaywall(reason) {
-  router.push({ pathname: '/paywall', params: { reason } });
+  router.navigate({ pathname: '/paywall', params: { reason } });
 }
