@@ -12,4 +12,4 @@ http
   .createServer((request, response) =>
     handlePrintRequest(request, response, () => serveFiles(request, response)),
   )
-  .listen(Number(process.argv[2]), '127.0.0.1');
+  .listen(Number(process.argv[2]), '127.0.0.1', () => console.log('Serving the preview'));
