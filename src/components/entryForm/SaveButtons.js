@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 import { useStopTimer } from '../timer/useStopTimer';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { SaveFooter } from '../ui/SaveFooter';
 
 function getSaveLabel(isEditing, studentCount) {
   if (isEditing) return 'Save changes';
@@ -25,12 +25,13 @@ export function SaveButtons({
     return <Button label="Stop timer and fill in hours" icon="stop" onPress={stopTimer} />;
   return (
     <>
-      {error && <Notice tone="error" title="The lesson wasn’t saved" message={error} />}
-      <Button
+      <SaveFooter
         label={getSaveLabel(isEditing, studentCount)}
-        isLoading={isSaving}
+        error={error}
+        errorTitle="The lesson wasn’t saved"
+        isSaving={isSaving}
         disabled={isDisabled}
-        onPress={() => onSave({ addsAnother: false })}
+        onSave={() => onSave({ addsAnother: false })}
       />
       {!isEditing && (
         <Button

@@ -4,15 +4,14 @@ import { useToday } from '../../hooks/useToday';
 import { useTracksCoreHours } from '../../hooks/useTracksCoreHours';
 import { EntryDateField } from '../entryForm/EntryDateField';
 import { FreeLessonsNotice } from '../plan/FreeLessonsNotice';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { DateField } from '../ui/DateField';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { QueryBoundary } from '../ui/QueryBoundary';
+import { SaveFooter } from '../ui/SaveFooter';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { SelectField } from '../ui/SelectField';
-import { useDatePicker } from '../ui/useDatePicker';
 import { RepeatChecklist } from './RepeatChecklist';
 import { useRepeatForm } from './useRepeatForm';
 
@@ -21,22 +20,14 @@ const SKELETON_HEIGHTS = [220, 220];
 /** Names the weekday, as a family's schedule repeats by the week. */
 function SourceDateField({ date, onChange }) {
   const today = useToday();
-  const label = 'Copy from';
-  const { openPicker, pickerSheet } = useDatePicker({
-    title: label,
-    date,
-    maximumDate: today,
-    onChange,
-  });
   return (
-    <SelectField
-      label={label}
-      icon="calendar-outline"
+    <DateField
+      label="Copy from"
+      date={date}
       value={formatRelativeDate(date, today)}
-      onPress={openPicker}
-    >
-      {pickerSheet}
-    </SelectField>
+      maximumDate={today}
+      onChange={onChange}
+    />
   );
 }
 
@@ -88,17 +79,14 @@ function ChecklistSection({ form }) {
 function SaveButton({ form }) {
   const entryCount = form.checkedIds.length;
   return (
-    <>
-      {form.saveError && (
-        <Notice tone="error" title="The lessons weren’t saved" message={form.saveError} />
-      )}
-      <Button
-        label={entryCount > 0 ? `Save ${formatCount(entryCount, 'lesson')}` : 'No lessons checked'}
-        isLoading={form.isSaving}
-        disabled={!form.canSave}
-        onPress={form.save}
-      />
-    </>
+    <SaveFooter
+      label={entryCount > 0 ? `Save ${formatCount(entryCount, 'lesson')}` : 'No lessons checked'}
+      error={form.saveError}
+      errorTitle="The lessons weren’t saved"
+      isSaving={form.isSaving}
+      disabled={!form.canSave}
+      onSave={form.save}
+    />
   );
 }
 

@@ -6,18 +6,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A field that opens a picker. children are rendered under the box, above the error. */
-export function SelectField({
-  label,
-  value,
-  placeholder,
-  icon,
-  hint,
-  error,
-  style,
-  onPress,
-  children,
-}) {
+/** A field that opens a picker. */
+export function SelectField({ label, value, placeholder, icon, hint, error, style, onPress }) {
   const fieldStyles = useFieldStyles();
   return (
     <Field label={label} hint={hint} error={error} style={style}>
@@ -32,7 +22,6 @@ export function SelectField({
         </Text>
         <Icon name="chevron-down" size={18} color="text" />
       </Touchable>
-      {children}
     </Field>
   );
 }
